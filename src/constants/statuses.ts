@@ -1,0 +1,10 @@
+export const STATUS_IDS = ['queued', 'watching', 'watched', 'dropped'] as const;
+
+export type Status = (typeof STATUS_IDS)[number];
+
+export const STATUS_LABELS: Record<Status, string> = {
+  queued: 'Queued',
+  watching: 'Watching',
+  watched: 'Watched',
+  dropped: 'Dropped',
+};
