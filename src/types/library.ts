@@ -32,3 +32,8 @@ export interface RuleContext {
   today: Day;
   newId: () => string;
 }
+
+export interface Change {
+  before: Library;
+  after: Library;
+}

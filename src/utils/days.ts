@@ -29,6 +29,11 @@ export const dayOfYear = (day: Day) => calendar(day).dayOfYear();
 
 export const yearOf = (day: Day) => Number(day.slice(0, 4));
 
+export const monthEndsOf = (year: number): Day[] =>
+  Array.from({ length: 12 }, (_, month) =>
+    moment.utc({ year, month }).endOf('month').format(DAY_FORMAT),
+  );
+
 export const formatDay = (day: Day, pattern: string) =>
   calendar(day).format(pattern);
 

@@ -1,0 +1,16 @@
+import type { FileService } from '../../services/types';
+import type { LibraryStore } from '../libraryStore';
+import { entryActions } from './entryActions';
+import { settingsActions } from './settingsActions';
+import { titleActions } from './titleActions';
+import { transferActions } from './transferActions';
+
+/** Everything that a screen can do to the library. Each rejects, and changes nothing, if it cannot be saved. */
+export const createActions = (store: LibraryStore, files: FileService) => ({
+  ...titleActions(store),
+  ...entryActions(store),
+  ...settingsActions(store, files),
+  ...transferActions(store, files),
+});
+
+export type Actions = ReturnType<typeof createActions>;
