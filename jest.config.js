@@ -1,3 +1,15 @@
+const phoneProject = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  testEnvironment: '<rootDir>/test/phone/environment.js',
+  testMatch: ['<rootDir>/test/phone/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
+  transformIgnorePatterns: [
+    'node_modules/(?!@?react-native|@react-navigation|@shopify|@exodus|uuid)',
+  ],
+});
+
 module.exports = {
   projects: [
     {
@@ -9,5 +21,11 @@ module.exports = {
       // These ship as ES modules only.
       transformIgnorePatterns: ['node_modules/(?!(uuid|@exodus/bytes)/)'],
     },
+    {
+      displayName: 'native projects',
+      testMatch: ['<rootDir>/test/native/*.test.js'],
+    },
+    phoneProject('android'),
+    phoneProject('ios'),
   ],
 };

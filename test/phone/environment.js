@@ -1,0 +1,14 @@
+const ZonedEnvironment = require('../support/environment');
+
+module.exports = class extends ZonedEnvironment {
+  // Packages resolve as they do under Metro.
+  customExportConditions = ['require', 'react-native'];
+
+  async setup() {
+    await super.setup();
+    // Hermes lacks these, so a dependency that counts on one must fail here too.
+    for (const name of ['crypto', 'TextDecoder', 'structuredClone']) {
+      this.global[name] = undefined;
+    }
+  }
+};
