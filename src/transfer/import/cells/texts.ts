@@ -1,0 +1,51 @@
+import {
+  MAX_IMPORTED_NOTE_LENGTH,
+  MAX_NAME_LENGTH,
+} from '../../../constants/limits';
+import { formatCount } from '../../../utils/format';
+import { fitsLength, fold, tidySpaces } from '../../../utils/text';
+import type { Tally } from '../reading';
+
+export const NOTE_TOO_LONG = `Ends of notes over ${formatCount(MAX_IMPORTED_NOTE_LENGTH)} characters`;
+
+const PLAIN_WORDS = /^[!-~]+(?: [!-~]+)*$/;
+
+/** One line with ordinary spaces and composed accents. */
+export const tidyName = (text: string) =>
+  PLAIN_WORDS.test(text)
+    ? text
+    : tidySpaces(text.replace(/\p{Cc}/gu, ' ')).normalize('NFC');
+
+/** Equal for a header or a fixed word however it was typed: "Sci-Fi", "sci_fi", " SCIFI.". */
+export const keyword = (text: string) =>
+  fold(text.normalize('NFKC')).replace(/[\s!-/:-@[-`]/g, '');
+
+/** Makes a look-up from any spelling of a value to the value. */
+export function vocabulary<Value>(
+  values: readonly Value[],
+  spellingsOf: (value: Value) => string[],
+): (text: string) => Value | undefined {
+  const byKeyword = new Map(
+    values.flatMap(value =>
+      spellingsOf(value).map(spelling => [keyword(spelling), value] as const),
+    ),
+  );
+  return text => byKeyword.get(keyword(text));
+}
+
+export function readPeople(cell: string, tally: Tally): string | undefined {
+  return fitsLength(cell, MAX_NAME_LENGTH)
+    ? cell || undefined
+    : tally.skip(`Lists of people over ${MAX_NAME_LENGTH} characters`);
+}
+
+export function readNote(text: string, tally: Tally): string | undefined {
+  if (text.length <= MAX_IMPORTED_NOTE_LENGTH) {
+    return text || undefined;
+  }
+  tally.skip(NOTE_TOO_LONG);
+  // The cut must not leave half an emoji.
+  return text
+    .slice(0, MAX_IMPORTED_NOTE_LENGTH)
+    .replace(/[\uD800-\uDBFF]$/, '');
+}

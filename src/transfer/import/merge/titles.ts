@@ -1,0 +1,76 @@
+import { PROGRESS_RANGE } from '../../../constants/limits';
+import type { RuleContext, Title } from '../../../types/library';
+import { standingMark, titleIdIn } from '../marks';
+import type { ImportedTitle } from '../types';
+import { fillGaps } from './rows';
+
+const marksOf = (imported: ImportedTitle) =>
+  imported.ids.concat(imported.nameMark, standingMark(imported));
+
+const FACTS = [
+  'year',
+  'director',
+  'runtimeMin',
+  'episodeMin',
+  'recommendedBy',
+  'note',
+  'rating',
+] as const;
+
+export function newTitle(
+  imported: ImportedTitle,
+  { now, newId }: RuleContext,
+): Title {
+  const { episodesTotal, episodesWatched = 0, isOneOff = false } = imported;
+  return {
+    id: newId(),
+    name: imported.name,
+    kind: imported.kind ?? imported.form ?? 'film',
+    director: imported.director,
+    year: imported.year,
+    genres: imported.genres ?? [],
+    runtimeMin: imported.runtimeMin,
+    episodesTotal,
+    episodesWatched: Math.min(
+      episodesWatched,
+      episodesTotal ?? PROGRESS_RANGE.max,
+    ),
+    episodeMin: imported.episodeMin,
+    status: isOneOff ? 'watched' : imported.status,
+    isStarter: false,
+    // A one-off is reached through its entries, so without any it has to be in the queue.
+    isOneOff: isOneOff && imported.watches.length > 0,
+    recommendedBy: imported.recommendedBy,
+    note: imported.note,
+    rating: imported.rating,
+    importedAs: marksOf(imported),
+    createdAt: now,
+    updatedAt: now,
+    statusChangedAt: now,
+  };
+}
+
+/** Fills in what the title does not know. Nothing that it has is replaced. */
+export function withFacts(title: Title, imported: ImportedTitle): Title {
+  const { genres = [], episodesTotal = 0 } = imported;
+  let filled = fillGaps(title, imported, FACTS);
+  if (episodesTotal >= title.episodesWatched) {
+    filled = fillGaps(filled, imported, ['episodesTotal']);
+  }
+  return title.genres.length === 0 && genres.length > 0
+    ? { ...filled, genres }
+    : filled;
+}
+
+/** Records how this file knows the title. A starter that is in the viewer's history is theirs. */
+export function withMarks(title: Title, imported: ImportedTitle): Title {
+  const known = title.importedAs ?? [];
+  const unknown = marksOf(imported).filter(mark => !known.includes(mark));
+  return unknown.length === 0 || isExportOf(title, imported)
+    ? title
+    : { ...title, importedAs: known.concat(unknown), isStarter: false };
+}
+
+/** Whether the file is our own export of this very title. */
+export const isExportOf = (title: Title, { ids }: ImportedTitle) =>
+  ids.some(id => titleIdIn(id) === title.id);
