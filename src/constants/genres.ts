@@ -37,3 +37,12 @@ export const GENRE_LABELS: Record<GenreSlot, string> = {
   music: 'Music',
   untagged: 'Untagged',
 };
+
+export const GENRE_OPTIONS = GENRE_IDS.map(value => ({
+  value,
+  label: GENRE_LABELS[value],
+}));
+
+/** The genre that gives a title its colour. */
+export const leadGenre = (genres: readonly GenreId[]): GenreSlot =>
+  genres[0] ?? 'untagged';

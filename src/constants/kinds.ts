@@ -15,3 +15,5 @@ export const KINDS = {
   anime: { label: 'Anime', icon: 'star-four-points' },
   short: { label: 'Short', icon: 'timer-sand' },
 } as const satisfies Record<Kind, object>;
+
+export const KIND_OPTIONS = KIND_IDS.map(value => ({ value, ...KINDS[value] }));

@@ -12,3 +12,8 @@ export const MOODS = {
   7: { label: 'Thrilled', icon: 'lightning-bolt-outline' },
   8: { label: 'Elated', icon: 'emoticon-excited-outline' },
 } as const satisfies Record<MoodStep, object>;
+
+export const MOOD_OPTIONS = MOOD_STEPS.map(value => ({
+  value,
+  ...MOODS[value],
+}));

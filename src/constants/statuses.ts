@@ -8,3 +8,8 @@ export const STATUS_LABELS: Record<Status, string> = {
   watched: 'Watched',
   dropped: 'Dropped',
 };
+
+export const STATUS_OPTIONS = STATUS_IDS.map(value => ({
+  value,
+  label: STATUS_LABELS[value],
+}));

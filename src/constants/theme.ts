@@ -4,6 +4,7 @@ export const colors = {
   ground: '#000000',
   card: '#1a1a1a',
   sheet: '#181818',
+  poster: '#121212',
   chip: '#222222',
   divider: '#222222',
   track: '#333333',
@@ -99,4 +100,10 @@ export const sizes = {
   tabBar: 70,
   /** On a tablet the content keeps this width, centred. */
   column: 640,
+} as const;
+
+export const sheetSurface = {
+  borderTopLeftRadius: radii.sheet,
+  borderTopRightRadius: radii.sheet,
+  backgroundColor: colors.sheet,
 } as const;

@@ -76,5 +76,4 @@ function standingReason({
 export const reasonsFor = (title: Title, wish: Wish): string[] => [
   lengthReason(title, wish.minutes),
   standingReason(title),
-  ...(title.recommendedBy ? [`Recommended by ${title.recommendedBy}.`] : []),
 ];

@@ -40,4 +40,6 @@ export interface Services {
   repository: LibraryRepository;
   files: FileService;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Whether animations can be handed to React Native's native driver. True on a phone. */
+  hasNativeDriver: boolean;
 }

@@ -4,7 +4,8 @@ import { explain } from '../utils/ViewerError';
 import type { Undo } from './libraryStore';
 import { dismissNotice, isNoticeShown, notify } from './noticeStore';
 
-export const SAVE_FAILED = "Couldn't save — try again";
+const SAVE_FAILED = "Couldn't save — try again";
+export const OPEN_FAILED = "Couldn't open that file — try again";
 
 const FAILURE_KEY = 'failure';
 

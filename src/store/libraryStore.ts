@@ -9,7 +9,7 @@ import { explain, ViewerError } from '../utils/ViewerError';
 interface LibraryState {
   status: 'loading' | 'ready' | 'failed';
   library: Library;
-  /** Why loading failed. */
+  /** Why the library is not open. */
   failure?: string;
 }
 
@@ -35,20 +35,20 @@ export function createLibraryStore({
   const publish = (library: Library) =>
     state.setState({ status: 'ready', library }, true);
 
+  const fail = (failure: string) =>
+    state.setState({ status: 'failed', library: EMPTY_LIBRARY, failure });
+
   return {
     state,
     ruleContext,
+    fail,
 
     load: () =>
       mutex.runExclusive(async () => {
         try {
           publish((await repository.load()) ?? EMPTY_LIBRARY);
         } catch (error) {
-          const failure = explain(
-            error,
-            'This phone’s storage could not be read.',
-          );
-          state.setState({ status: 'failed', library: EMPTY_LIBRARY, failure });
+          fail(explain(error, 'This phone’s storage could not be read.'));
         }
       }),
 

@@ -1,11 +1,15 @@
 import { markBackedUp } from '../../domain/backupStatus';
 import { withSettings } from '../../domain/library';
-import type { FileService } from '../../services/types';
+import type { FileService, PickedFile } from '../../services/types';
 import { writeBackup, type Backup } from '../../transfer/backup';
-import type { Library, RuleContext } from '../../types/library';
+import type { ImportedHistory, ReadOptions } from '../../transfer/import/types';
+import { localDayReader } from '../../utils/clock';
 import type { LibraryStore, Undo } from '../libraryStore';
 
 const JSON_TYPE = 'application/json';
+
+// Loaded on first use, so that launch does not pay for the readers and their libraries.
+const loadImporter = () => import('../../transfer/import');
 
 export function transferActions(store: LibraryStore, files: FileService) {
   const fileName = (contents: string, extension: string) =>
@@ -47,11 +51,35 @@ export function transferActions(store: LibraryStore, files: FileService) {
       });
     },
 
-    async importHistory(
-      merge: (library: Library, context: RuleContext) => Library,
-    ): Promise<Undo> {
+    /** Reads a file and works out what it would add, or what must be asked first. Writes nothing. */
+    async previewImport(
+      file: PickedFile,
+      options: Pick<ReadOptions, 'answers' | 'onProgress'>,
+    ) {
+      const { readHistory, mergeHistory } = await loadImporter();
+      const context = store.ruleContext();
+      const outcome = await readHistory(file, {
+        ...options,
+        today: context.today,
+        localDay: localDayReader(),
+      });
+      if ('question' in outcome) {
+        return outcome;
+      }
+      const { summary } = mergeHistory(
+        store.state.getState().library,
+        outcome.history,
+        context,
+      );
+      return { history: outcome.history, summary };
+    },
+
+    async importHistory(history: ImportedHistory): Promise<Undo> {
+      const { mergeHistory } = await loadImporter();
       const change = await store.apply((library, context) =>
-        withSettings(merge(library, context), { onboarded: true }),
+        withSettings(mergeHistory(library, history, context).library, {
+          onboarded: true,
+        }),
       );
       return () => store.revert(change);
     },

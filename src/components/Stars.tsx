@@ -1,0 +1,24 @@
+import { plural } from '../utils/format';
+import { Icon } from './Icon';
+import { Row } from './Row';
+
+export const STAR_STEPS = [1, 2, 3, 4, 5];
+
+export function Stars({ count }: { count: number }) {
+  return (
+    <Row gap={0} role="img" aria-label={plural(count, 'star')}>
+      {STAR_STEPS.map(step =>
+        count > step - 1 ? (
+          <Icon
+            key={step}
+            name={count >= step ? 'star' : 'star-half-full'}
+            size={14}
+            color="star"
+          />
+        ) : (
+          <Icon key={step} name="star-outline" size={14} color="starOff" />
+        ),
+      )}
+    </Row>
+  );
+}

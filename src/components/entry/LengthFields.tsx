@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { minutesOn } from '../../domain/activity';
+import { entryMinutes } from '../../domain/minutes';
+import { hasEpisodes } from '../../domain/progress';
+import { useLibrary } from '../../store/LibraryProvider';
+import type { WatchEntry } from '../../types/library';
+import { FieldPair } from '../form/FieldPair';
+import { FormTextField } from '../form/FormTextField';
+import type { EntryControl } from './entryForm';
+import { longDayWarning } from './longDayWarning';
+
+export function LengthFields({
+  control,
+  saved,
+}: {
+  control: EntryControl;
+  saved?: WatchEntry;
+}) {
+  // The library as the form opened: after the save it would count this entry twice.
+  const [library] = useState(useLibrary());
+  const [kind, date, minutes] = useWatch({
+    control,
+    name: ['kind', 'date', 'minutes'],
+  });
+  const replaced =
+    saved?.date === date ? (entryMinutes(library, saved) ?? 0) : 0;
+  const dayTotal = minutesOn(library, date) - replaced + (Number(minutes) || 0);
+  return (
+    <FieldPair>
+      <FormTextField
+        control={control}
+        name="minutes"
+        label="Minutes"
+        inputMode="numeric"
+        selectTextOnFocus
+        warning={longDayWarning(dayTotal)}
+      />
+      {hasEpisodes(kind) && (
+        <FormTextField
+          control={control}
+          name="episodes"
+          label="Episodes"
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      )}
+    </FieldPair>
+  );
+}
