@@ -17,10 +17,9 @@ const LAUNCHER_PIXELS = {
   xxhdpi: 144,
   xxxhdpi: 192,
 };
-const LAUNCH_MARK_POINTS = 144;
 
-/** Android masks adaptive and splash icons to the middle two thirds of their canvas. */
-const MASKED_SCALE = 0.5;
+/** As in LaunchScreen, which takes over from the native one. */
+const LAUNCH_MARK_POINTS = 120;
 
 const mark = (scale: number) =>
   `<path d="${MARK_PATH}" fill="${colors.accent}" fill-rule="evenodd" transform="scale(${scale})" transform-origin="center"/>`;
@@ -42,17 +41,18 @@ function star(): string {
   return `<polygon points="${points.join(' ')}" fill="white" stroke="white" stroke-width="9" stroke-linejoin="round"/>`;
 }
 
-const markVector = (dp: number) => `\
+/** Android masks adaptive and splash icons to the middle two thirds of their canvas. */
+const markVector = (markDp: number, canvasDp: number) => `\
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
-    android:width="${dp}dp"
-    android:height="${dp}dp"
+    android:width="${canvasDp}dp"
+    android:height="${canvasDp}dp"
     android:viewportWidth="${MARK_SIZE}"
     android:viewportHeight="${MARK_SIZE}">
     <group
         android:pivotX="${CENTRE}"
         android:pivotY="${CENTRE}"
-        android:scaleX="${MASKED_SCALE}"
-        android:scaleY="${MASKED_SCALE}">
+        android:scaleX="${(markDp / canvasDp).toFixed(3)}"
+        android:scaleY="${(markDp / canvasDp).toFixed(3)}">
         <path
             android:fillColor="${colors.accent}"
             android:fillType="evenOdd"
@@ -84,8 +84,8 @@ const glowVector = `\
 
 const vectors = {
   [`${ANDROID}/drawable/ic_launcher_background.xml`]: glowVector,
-  [`${ANDROID}/drawable/ic_launcher_foreground.xml`]: markVector(108),
-  [`${ANDROID}/drawable/launch_mark.xml`]: markVector(288),
+  [`${ANDROID}/drawable/ic_launcher_foreground.xml`]: markVector(54, 108),
+  [`${ANDROID}/drawable/launch_mark.xml`]: markVector(LAUNCH_MARK_POINTS, 288),
 };
 
 const pictures = [

@@ -6,8 +6,8 @@
     <group
         android:pivotX="50"
         android:pivotY="50"
-        android:scaleX="0.5"
-        android:scaleY="0.5">
+        android:scaleX="0.500"
+        android:scaleY="0.500">
         <path
             android:fillColor="#ff6a00"
             android:fillType="evenOdd"
