@@ -5,8 +5,9 @@ const phoneProject = platform => ({
   testEnvironment: '<rootDir>/test/phone/environment.js',
   testMatch: ['<rootDir>/test/phone/*.test.js'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@react-navigation|@shopify|@exodus|uuid)',
+    'node_modules/(?!@?react-native|@react-navigation|@shopify|@exodus|d3-|uuid)',
   ],
 });
 

@@ -1,7 +1,7 @@
 const ZonedEnvironment = require('../support/environment');
 
 module.exports = class extends ZonedEnvironment {
-  // Packages resolve as they do under Metro.
+  // Packages give their React Native builds, not those for Node.
   customExportConditions = ['require', 'react-native'];
 
   async setup() {

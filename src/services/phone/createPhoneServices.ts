@@ -12,5 +12,6 @@ export function createPhoneServices(): Services {
     repository: createRepository(createAsyncStorage('reelember')),
     files: { pick: pickFile, save: saveFile, share: shareFile, removeCopies },
     DatePicker,
+    hasNativeDriver: true,
   };
 }
