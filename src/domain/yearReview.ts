@@ -1,6 +1,6 @@
 import type { Library, WatchEntry } from '../types/library';
 import { groupInto } from '../utils/collections';
-import { monthEndsOf, yearOf } from '../utils/days';
+import { dayOfMonth, monthEndsOf, yearOf } from '../utils/days';
 import { sum } from '../utils/numbers';
 import { compareText } from '../utils/text';
 import { minutesByDay } from './activity';
@@ -52,7 +52,7 @@ export function yearReview(library: Library, year: number) {
     bestStreak: bestStreak(thatYear).days,
     months: monthEndsOf(year).map(end => ({
       end,
-      cells: heatCells(thatYear, end, Number(end.slice(8))),
+      cells: heatCells(thatYear, end, dayOfMonth(end)),
     })),
     topTitles: ranked.slice(0, TOP_TITLES),
     genres: genreSplit(library, entries),

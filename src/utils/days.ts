@@ -27,6 +27,8 @@ export const mondayOf = (day: Day): Day => addDays(day, -weekdayOf(day));
 
 export const dayOfYear = (day: Day) => calendar(day).dayOfYear();
 
+export const dayOfMonth = (day: Day) => Number(day.slice(8));
+
 export const yearOf = (day: Day) => Number(day.slice(0, 4));
 
 export const monthEndsOf = (year: number): Day[] =>
@@ -41,6 +43,6 @@ export const formatDay = (day: Day, pattern: string) =>
 export function isDay(text: string): boolean {
   return (
     /^\d{4}-\d\d-\d\d$/.test(text) &&
-    new Date(Date.parse(text)).getUTCDate() === Number(text.slice(8))
+    new Date(Date.parse(text)).getUTCDate() === dayOfMonth(text)
   );
 }

@@ -4,6 +4,15 @@ export const TODAY = '2027-01-07';
 export const NOW = `${TODAY}T20:00:00.000Z`;
 const EARLIER = '2026-01-01T12:00:00.000Z';
 
+const WATCH = {
+  date: TODAY,
+  minutes: 60,
+  stars: 4,
+  mood: 6,
+  genres: [],
+  note: '',
+};
+
 let lastId = 0;
 const newId = () => `id-${++lastId}`;
 
@@ -36,13 +45,15 @@ export const aSeries = (fields = {}) =>
 export const anEntry = (title, fields = {}) => ({
   id: newId(),
   titleId: title.id,
-  date: TODAY,
-  minutes: 60,
-  stars: 4,
-  mood: 6,
-  genres: [],
-  note: '',
+  ...WATCH,
   createdAt: EARLIER,
+  ...fields,
+});
+
+/** What the Entry editor hands over: for a title of the library or, given no id, a new one-off. */
+export const aDraft = ({ id, name, kind }, fields = {}) => ({
+  title: id ? { id } : { name, kind },
+  ...WATCH,
   ...fields,
 });
 

@@ -1,10 +1,11 @@
-import Svg, { Circle, G, Rect } from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 import { colors, heatColors } from '../../constants/theme';
 import type { HeatCell } from '../../domain/heatMap';
 import type { Day } from '../../types/library';
 
 const PITCH = 26;
-const SQUARE = { x: 1.5, y: 1.5, width: 23, height: 23, rx: 6 };
+// A cell grows with its level, so that colour is not the only sign.
+const SIDES = [17, 20, 21.5, 22.75, 24] as const;
 
 interface Props {
   cells: readonly HeatCell[];
@@ -12,7 +13,7 @@ interface Props {
   today?: Day;
 }
 
-/** Draws cells to fill its parent. A dot grows with the level, so that colour is not the only sign. */
+/** Draws cells to fill its parent. */
 export function HeatGrid({ cells, weeks, today }: Props) {
   return (
     <Svg
@@ -21,28 +22,23 @@ export function HeatGrid({ cells, weeks, today }: Props) {
       height="100%"
       viewBox={`0 0 ${weeks * PITCH} ${7 * PITCH}`}
     >
-      {cells.map(({ day, level, week, weekday }) => (
-        <G
-          key={day}
-          transform={`translate(${week * PITCH} ${weekday * PITCH})`}
-        >
+      {cells.map(({ day, level, week, weekday }) => {
+        const side = SIDES[level];
+        const margin = (PITCH - side) / 2;
+        return (
           <Rect
-            {...SQUARE}
+            key={day}
+            x={week * PITCH + margin}
+            y={weekday * PITCH + margin}
+            width={side}
+            height={side}
+            rx={side / 4}
             fill={heatColors[level]}
             stroke={day === today ? colors.text : undefined}
             strokeWidth={2}
           />
-          {level > 0 && (
-            <Circle
-              cx={PITCH / 2}
-              cy={PITCH / 2}
-              r={0.6 + level * 0.8}
-              fill={level > 2 ? colors.ground : colors.text}
-              opacity={0.4}
-            />
-          )}
-        </G>
-      ))}
+        );
+      })}
     </Svg>
   );
 }

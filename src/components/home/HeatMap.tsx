@@ -4,7 +4,7 @@ import { heatCells, type HeatCell } from '../../domain/heatMap';
 import { useStack } from '../../hooks/useStack';
 import { useToday } from '../../store/deviceStore';
 import { useLibrary } from '../../store/LibraryProvider';
-import { formatDay } from '../../utils/days';
+import { dayOfMonth, formatDay } from '../../utils/days';
 import { formatWeekdayDate, plural } from '../../utils/format';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -19,10 +19,11 @@ const percent = (part: number, whole: number): DimensionValue =>
 const describe = ({ day, minutes }: HeatCell) =>
   `${formatWeekdayDate(day)}, ${minutes === 0 ? 'minutes unknown' : plural(minutes ?? 0, 'minute')}`;
 
-/** Each month's first cell, but for an opening month too short to hold its name. */
+/** Each month's first Monday, after the opening month if there is room for its name. */
 function monthStarts(cells: HeatCell[]) {
   const starts = cells.filter(
-    (cell, index) => index === 0 || cell.day.endsWith('-01'),
+    (cell, index) =>
+      index === 0 || (cell.weekday === 0 && dayOfMonth(cell.day) <= 7),
   );
   return starts.filter(
     (cell, index) =>

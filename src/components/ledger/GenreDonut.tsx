@@ -65,6 +65,7 @@ export function GenreDonut({ slices }: { slices: GenreSlice[] }) {
 const styles = StyleSheet.create({
   chart: { justifyContent: 'center', rowGap: 16 },
   donut: {
+    alignSelf: 'flex-start',
     minWidth: 120,
     aspectRatio: 1,
     alignItems: 'center',
