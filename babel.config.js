@@ -1,3 +1,5 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  // The HTML parser behind html-to-text uses `export * as`, which the preset does not handle.
+  plugins: ['@babel/plugin-transform-export-namespace-from'],
 };

@@ -42,6 +42,12 @@ main {
   overflow: clip;
 }
 
+/* A phone keeps a covered screen laid out. Without that, a list measures its rows as empty and mounts them all. */
+main [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 * {
   scrollbar-width: none;
 }

@@ -50,7 +50,7 @@ export function GoalRing({ label, value, goal, unit }: Props) {
       aria-label={`${label}: ${formatShare(value, goal)} ${unit}`}
       style={styles.ring}
     >
-      <View style={StyleSheet.absoluteFill}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
         <Arc fraction={Math.min(1, value / goal)} />
       </View>
       <AppText variant="headline">{formatCount(value)}</AppText>

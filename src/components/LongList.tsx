@@ -3,13 +3,34 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, useRef, type Ref } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { sizes } from '../constants/theme';
 import { FLOATING_BUTTON_ROOM } from './FloatingButton';
 
 // Holding the position would leave a row that is added at the top out of sight.
 const LET_ROWS_MOVE = { disabled: true };
+
+// FlashList throws if a row reports its size after a filter has removed it.
+function Cell({
+  ref,
+  style,
+  onLayout,
+  children,
+}: ViewProps & { ref: Ref<View> }) {
+  const report = useRef(onLayout);
+  useLayoutEffect(() => {
+    report.current = onLayout;
+    return () => {
+      report.current = undefined;
+    };
+  }, [onLayout]);
+  return (
+    <View ref={ref} style={style} onLayout={event => report.current?.(event)}>
+      {children}
+    </View>
+  );
+}
 
 interface Props<Item> extends FlashListProps<Item> {
   /** Names the search, filters and order. When it changes, the list returns to its top. */
@@ -27,6 +48,7 @@ export function LongList<Item>({ viewKey, ...props }: Props<Item>) {
     <View style={styles.frame}>
       <FlashList
         ref={list}
+        CellRendererComponent={Cell}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={LET_ROWS_MOVE}

@@ -1,10 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
 import { confirmLoss } from '../store/dialogStore';
 import { attempt } from '../store/feedback';
 import { useBusy } from './useBusy';
+import { useFormScroll } from './useFormScroll';
 import { useStack } from './useStack';
 
 interface Steps<Output> {
@@ -20,7 +20,7 @@ export function useEditor<Input extends FieldValues, Output>(
   { confirm, save, close }: Steps<Output>,
 ) {
   const navigation = useStack();
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useFormScroll();
   const isFinished = useRef(false);
 
   usePreventRemove(form.formState.isDirty, async ({ data }) => {

@@ -41,6 +41,8 @@ const THEME = {
 const PAGE: NativeStackNavigationOptions = {
   headerShown: false,
   animation: 'slide_from_right',
+  // Going back by a swipe from anywhere would fight sliders and chip rows.
+  fullScreenGestureEnabled: false,
 };
 const EDITOR: NativeStackNavigationOptions = {
   presentation: 'fullScreenModal',

@@ -8,6 +8,9 @@ import {
 } from './snapshot';
 import type { KeyValueStore, LibraryRepository, StoredTexts } from './types';
 
+// SQLite on Android 11 and older takes 999 keys in one query.
+const KEYS_PER_READ = 500;
+
 export function createRepository(storage: KeyValueStore): LibraryRepository {
   let stored: Snapshot | undefined;
 
@@ -38,7 +41,13 @@ export function createRepository(storage: KeyValueStore): LibraryRepository {
     async load() {
       stored = undefined;
       const keys = await storage.getAllKeys();
-      const texts = keys.length > 0 ? await storage.getMany(keys) : {};
+      const texts: StoredTexts = {};
+      for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
+        Object.assign(
+          texts,
+          await storage.getMany(keys.slice(start, start + KEYS_PER_READ)),
+        );
+      }
       if (keys.every(key => texts[key] === '')) {
         return null;
       }

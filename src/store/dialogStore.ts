@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { nextFrame } from '../utils/nextFrame';
 
 export interface Question<Answer extends string = string> {
   title: string;
@@ -21,8 +22,10 @@ export function ask<Answer extends string>(
 ): Promise<Answer | undefined> {
   useDialogStore.getState().open?.close();
   return new Promise(resolve => {
-    function close(answer?: string) {
+    async function close(answer?: string) {
       useDialogStore.setState({ open: undefined });
+      // The answer may close a screen, which iOS must not do while it is closing the dialog.
+      await nextFrame();
       resolve(
         question.choices.find(choice => choice.answer === answer)?.answer,
       );

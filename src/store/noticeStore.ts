@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 const NOTICE_MS = 5000;
@@ -35,5 +36,8 @@ export function notify(
   useNoticeStore.setState(({ notices }) => ({
     notices: [...notices.filter(({ key }) => key !== notice.key), notice],
   }));
+  // On a phone the keyboard would cover it, and its alert role alone is not spoken.
+  Keyboard.dismiss();
+  AccessibilityInfo.announceForAccessibility(message);
   setTimeout(() => keepNotices(other => other !== notice), NOTICE_MS);
 }

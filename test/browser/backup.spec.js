@@ -36,7 +36,7 @@ test('a restore compares, asks, and can be undone', async ({ app }) => {
     titles: [other, title],
     entries: [anEntry(other), anEntry(other), ...contents.entries],
   });
-  const before = await app.stored();
+  const before = await app.storedLibrary();
   await app.tap('Settings');
   await app.upload(/^Restore a backup/, backup);
   await expect(app.group('Backup')).toHaveText(
@@ -50,7 +50,7 @@ test('a restore compares, asks, and can be undone', async ({ app }) => {
   ).toBeVisible();
   await app.tap('Undo');
   await expect(app.alert('Everything is back as it was')).toBeVisible();
-  expect(await app.stored()).toEqual(before);
+  expect(await app.storedLibrary()).toEqual(before);
 });
 
 test('a file that is cut off is refused by name, and another can be chosen', async ({

@@ -27,7 +27,7 @@ export function GenreDonut({ slices }: { slices: GenreSlice[] }) {
         aria-label={`${plural(total, 'minute')}, split by genre as listed`}
         style={styles.donut}
       >
-        <View style={StyleSheet.absoluteFill}>
+        <View aria-hidden style={StyleSheet.absoluteFill}>
           <Svg width="100%" height="100%" viewBox="-50 -50 100 100">
             {layOut(slices).map(slice => (
               <Path

@@ -42,7 +42,7 @@ function Plot({ weeks }: { weeks: TrendWeek[] }) {
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={styles.plot}
     >
-      <Svg width={width} height={HEIGHT}>
+      <Svg aria-hidden width={width} height={HEIGHT}>
         {GRID_STARS.map(stars => (
           <Line
             key={stars}

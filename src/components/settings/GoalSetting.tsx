@@ -82,7 +82,7 @@ export function GoalSetting({ goal, label, range }: Props) {
         />
         <View style={styles.track}>
           <Slider
-            aria-label={label}
+            accessibilityLabel={label}
             aria-valuemin={min}
             aria-valuemax={max}
             aria-valuenow={value}

@@ -100,8 +100,9 @@ export function drive(page) {
       await page.getByRole('button').first().waitFor({ timeout: 60_000 });
     },
 
-    async swipe(name, direction) {
-      const row = app.row(name);
+    async swipe(nameOrRow, direction) {
+      const row =
+        typeof nameOrRow === 'string' ? app.row(nameOrRow) : nameOrRow;
       await row.hover();
       const { x, y, width, height } = await row.boundingBox();
       await page.mouse.down();
