@@ -3,8 +3,8 @@ import {
   MAX_NAME_LENGTH,
 } from '../../constants/limits';
 import type { Day } from '../../types/library';
-import { fitsLength, nameKey } from '../../utils/text';
-import { NOTE_TOO_LONG } from './cells/texts';
+import { fitsLength } from '../../utils/text';
+import { NOTE_TOO_LONG, readName } from './cells/texts';
 import { nameMark } from './marks';
 import type { Reading } from './reading';
 import type { ImportedTitle, ImportedWatch, WatchDetails } from './types';
@@ -21,17 +21,18 @@ const NO_IDS: readonly string[] = [];
  * without one by name, year and form. Undefined for a row that has to be skipped.
  */
 export function titleFor(
-  { name, year, form, ids = NO_IDS }: Identity,
+  { name: cell, year, form, ids = NO_IDS }: Identity,
   reading: Reading,
   joinKey = ids[0],
 ): ImportedTitle | undefined {
+  const { name, key } = readName(cell);
   if (name === '') {
     return reading.skip('Rows without a title');
   }
   if (!fitsLength(name, MAX_NAME_LENGTH)) {
     return reading.skip(`Rows with a title over ${MAX_NAME_LENGTH} characters`);
   }
-  const key = nameKey(name);
+
   const mark = nameMark(key, year, form);
   let title = reading.titles.get(joinKey ?? mark);
   if (!title) {

@@ -39,9 +39,15 @@ export const idsConflict = (a: readonly string[], b: readonly string[]) =>
     return id !== undefined && b.some(isIssued) && !b.includes(id);
   });
 
+/** Tells a status and progress that an import gave from those that the viewer set. */
 export const standingMark = ({
   isOneOff,
   status,
   episodesWatched = 0,
 }: Pick<ImportedTitle, 'isOneOff' | 'status' | 'episodesWatched'>) =>
   isOneOff ? 'one-off' : `${status}:${episodesWatched}`;
+
+export const totalMarks = ({
+  episodesTotal,
+}: Pick<ImportedTitle, 'episodesTotal'>) =>
+  episodesTotal === undefined ? [] : [`total:${episodesTotal}`];

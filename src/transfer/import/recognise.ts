@@ -34,6 +34,10 @@ async function readText(part: Part, reading: Reading): Recognised {
     /^[^!-~]+/,
     '',
   );
+  // Pictures and the like. Text in another encoding has no such run, and gets its own message.
+  if (opening.includes('\0\0')) {
+    return undefined;
+  }
   if (/^<[?!a-z]/.test(opening)) {
     return readMyAnimeList(part, reading);
   }

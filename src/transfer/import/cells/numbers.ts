@@ -21,6 +21,9 @@ export function parseNumber(cell: string): number {
     : number;
 }
 
+export const isNumber = (cell: string) =>
+  cell.trim() !== '' && !Number.isNaN(parseNumber(cell));
+
 const wholeReader =
   ({ min, max }: Range, what: string) =>
   (cell: string, tally: Tally): number | undefined => {

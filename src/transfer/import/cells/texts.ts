@@ -3,7 +3,7 @@ import {
   MAX_NAME_LENGTH,
 } from '../../../constants/limits';
 import { formatCount } from '../../../utils/format';
-import { fitsLength, fold, tidySpaces } from '../../../utils/text';
+import { fitsLength, fold, nameKey, tidySpaces } from '../../../utils/text';
 import type { Tally } from '../reading';
 
 export const NOTE_TOO_LONG = `Ends of notes over ${formatCount(MAX_IMPORTED_NOTE_LENGTH)} characters`;
@@ -12,9 +12,16 @@ const PLAIN_WORDS = /^[!-~]+(?: [!-~]+)*$/;
 
 /** One line with ordinary spaces and composed accents. */
 export const tidyName = (text: string) =>
-  PLAIN_WORDS.test(text)
-    ? text
-    : tidySpaces(text.replace(/\p{Cc}/gu, ' ')).normalize('NFC');
+  tidySpaces(text.replace(/\p{Cc}/gu, ' ')).normalize('NFC');
+
+/** A tidy name with its `nameKey`. Most names are plain ASCII, which needs no tidying or folding. */
+export function readName(cell: string): { name: string; key: string } {
+  if (PLAIN_WORDS.test(cell)) {
+    return { name: cell, key: cell.toLowerCase() };
+  }
+  const name = tidyName(cell);
+  return { name, key: nameKey(name) };
+}
 
 /** Equal for a header or a fixed word however it was typed: "Sci-Fi", "sci_fi", " SCIFI.". */
 export const keyword = (text: string) =>
@@ -34,8 +41,9 @@ export function vocabulary<Value>(
 }
 
 export function readPeople(cell: string, tally: Tally): string | undefined {
-  return fitsLength(cell, MAX_NAME_LENGTH)
-    ? cell || undefined
+  const people = tidyName(cell);
+  return fitsLength(people, MAX_NAME_LENGTH)
+    ? people || undefined
     : tally.skip(`Lists of people over ${MAX_NAME_LENGTH} characters`);
 }
 

@@ -1,3 +1,4 @@
+import { isNumber } from '../cells/numbers';
 import { keyword } from '../cells/texts';
 import type { Reading } from '../reading';
 import { headRows, parseRows, rowError, type Row } from './csv';
@@ -26,12 +27,13 @@ export interface TableReader {
   knowsHeader(header: Header): boolean;
   /** For a header that another source uses too. */
   knowsRows?(table: Table): boolean;
-  /** People write these files themselves, so a row may leave off its last cells. */
-  isTyped?: boolean;
+  /** For files that people type: how sure a header it is. Their rows may also leave off the last cells. */
+  rankTypedHeader?(header: Header): number;
   read(table: Table, reading: Reading): Promise<void>;
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const FOOTER_LABEL = /^(?:(?:grand )?totals?|sum|average|```):?$/i;
 const HALF_A_DATE = /^\d{4}-\d\d-\d$/;
 
 function toHeader(cells: Row): Header {
@@ -48,25 +50,33 @@ const isFilled = (cell: string) => cell.trim() !== '';
 
 /**
  * Finds the separator and the header together. A service's header is unmistakable. A typed one
- * is not, as a caption above it can read "Films", so there the widest candidate wins.
+ * is not, as a caption above it can read "Films", so there the likeliest row wins.
  */
 function findLayout(text: string, readers: TableReader[]) {
-  let widest;
+  let best;
   for (const delimiter of DELIMITERS) {
     for (const [index, cells] of headRows(text, delimiter).entries()) {
       const header = toHeader(cells);
       const knowing = readers.filter(reader => reader.knowsHeader(header));
-      const width = cells.filter(isFilled).length;
-      const layout = { delimiter, index, header, knowing, width };
-      if (knowing.some(reader => !reader.isTyped)) {
-        return layout;
+      const rank = Math.max(
+        0,
+        ...knowing.map(reader => reader.rankTypedHeader?.(header) ?? Infinity),
+      );
+      if (rank > (best?.rank ?? 0)) {
+        best = { delimiter, index, header, knowing, rank };
       }
-      if (knowing.length > 0 && width > (widest?.width ?? 0)) {
-        widest = layout;
+      if (rank === Infinity) {
+        return best;
       }
     }
   }
-  return widest;
+  return best;
+}
+
+/** A label and its sums, or the fence that closes text copied from a chat. */
+function isFooter(row: Row = []): boolean {
+  const [label = '', ...sums] = row.filter(isFilled);
+  return FOOTER_LABEL.test(label.trim()) && sums.every(isNumber);
 }
 
 const endsMidRow = ({ text, header, rows }: Table) => {
@@ -112,6 +122,11 @@ export async function openTable(
     reading.countRows(rows.length - countBefore);
   });
 
+  if (isFooter(rows[rows.length - 1])) {
+    rows.pop();
+    reading.skip('Closing rows, such as totals');
+  }
+
   const table: Table = {
     fileName: baseName(part.path),
     text,
@@ -123,7 +138,7 @@ export async function openTable(
     },
   };
   const reader = knowing.find(each => each.knowsRows?.(table) ?? true);
-  if (!reader?.isTyped && endsMidRow(table)) {
+  if (!reader?.rankTypedHeader && endsMidRow(table)) {
     throw rowError(
       lastIndex,
       'stops half-way. The file is cut off: export it again.',

@@ -108,6 +108,7 @@ export function mergeHistory(
     titles.update(title, () =>
       withMarks(
         filled === title ? title : { ...filled, updatedAt: now },
+        title,
         imported,
       ),
     );

@@ -1,9 +1,9 @@
 import { PROGRESS_RANGE } from '../../../constants/limits';
 import type { Status } from '../../../constants/statuses';
-import { hasEpisodes, markLogged, withStatus } from '../../../domain/progress';
+import { markLogged, markWatched, withStatus } from '../../../domain/progress';
 import { addToQueue, asOneOff } from '../../../domain/titles';
 import type { Title } from '../../../types/library';
-import { standingMark } from '../marks';
+import { standingMark, totalMarks } from '../marks';
 import type { ImportedTitle } from '../types';
 import { isExportOf } from './titles';
 
@@ -14,28 +14,36 @@ const HOW_FAR: Record<Status, number> = {
   watched: 3,
 };
 
+const isWaiting = (title: Title) =>
+  title.status === 'queued' && title.episodesWatched === 0;
+
+/** A total that an import gave grows as more episodes air. One that the viewer gave does not. */
+function withLatestTotal(
+  title: Title,
+  { episodesTotal = 0 }: ImportedTitle,
+): Title {
+  const hasGrown =
+    episodesTotal > (title.episodesTotal ?? Infinity) &&
+    totalMarks(title).every(mark => title.importedAs?.includes(mark));
+  return hasGrown ? { ...title, episodesTotal } : title;
+}
+
 /** Takes the file's status and progress if they are further on, so an older export undoes nothing. */
 function advance(title: Title, imported: ImportedTitle, now: string): Title {
-  const { status } = imported;
-  const isComplete = status === 'watched' && hasEpisodes(title.kind);
-  const reached =
-    imported.episodesWatched ?? (isComplete ? title.episodesTotal : 0) ?? 0;
-  // A series that an earlier import finished has since aired more.
-  const hasGrown =
-    title.status !== 'queued' && reached > (title.episodesTotal ?? Infinity);
-  const episodesTotal = hasGrown ? imported.episodesTotal : title.episodesTotal;
+  const { status, episodesWatched: reached } = imported;
+  if (reached === undefined && status === 'watched' && isWaiting(title)) {
+    return markWatched(title, now);
+  }
+  const grown = withLatestTotal(title, imported);
   const episodesWatched = Math.min(
-    reached,
-    episodesTotal ?? PROGRESS_RANGE.max,
+    reached ?? 0,
+    grown.episodesTotal ?? PROGRESS_RANGE.max,
   );
   if (episodesWatched > title.episodesWatched) {
-    return withStatus(
-      { ...title, episodesTotal, episodesWatched },
-      status,
-      now,
-    );
+    return withStatus({ ...grown, episodesWatched }, status, now);
   }
-  return HOW_FAR[status] > HOW_FAR[title.status]
+  return episodesWatched === title.episodesWatched &&
+    HOW_FAR[status] > HOW_FAR[title.status]
     ? withStatus(title, status, now)
     : title;
 }
@@ -66,14 +74,16 @@ export function withStanding(
     // It came in our titles file, and waited in the queue for its entries.
     return asOneOff(title);
   }
-  const isWaiting = title.status === 'queued' && title.episodesWatched === 0;
+  if (imported.isOneOff && title.isOneOff) {
+    return wasImportedAs(title) ? advance(title, imported, now) : title;
+  }
   const isNews =
     gainsWatches || !(wasImportedAs(imported) || isExportOf(title, imported));
-  if (!isNews || !(isWaiting || wasImportedAs(title))) {
+  if (!isNews || !(isWaiting(title) || wasImportedAs(title))) {
     return title;
   }
   if (imported.isOneOff) {
-    return isWaiting ? markLogged(title, now) : title;
+    return isWaiting(title) ? markLogged(title, now) : title;
   }
   return advance(
     title.isOneOff ? addToQueue(title, now) : title,

@@ -1,11 +1,14 @@
 import { PROGRESS_RANGE } from '../../../constants/limits';
 import type { RuleContext, Title } from '../../../types/library';
-import { standingMark, titleIdIn } from '../marks';
+import { standingMark, titleIdIn, totalMarks } from '../marks';
 import type { ImportedTitle } from '../types';
 import { fillGaps } from './rows';
 
 const marksOf = (imported: ImportedTitle) =>
-  imported.ids.concat(imported.nameMark, standingMark(imported));
+  [imported.nameMark, standingMark(imported)].concat(
+    imported.ids,
+    totalMarks(imported),
+  );
 
 const FACTS = [
   'year',
@@ -62,13 +65,23 @@ export function withFacts(title: Title, imported: ImportedTitle): Title {
     : filled;
 }
 
-/** Records how this file knows the title. A starter that is in the viewer's history is theirs. */
-export function withMarks(title: Title, imported: ImportedTitle): Title {
+/**
+ * Records how this file knows the title, and where it has moved it to. A starter that is in the
+ * viewer's history is theirs.
+ */
+export function withMarks(
+  title: Title,
+  before: Title,
+  imported: ImportedTitle,
+): Title {
   const known = title.importedAs ?? [];
-  const unknown = marksOf(imported).filter(mark => !known.includes(mark));
-  return unknown.length === 0 || isExportOf(title, imported)
+  const marks = new Set(known.concat(marksOf(imported)));
+  if (standingMark(title) !== standingMark(before)) {
+    marks.add(standingMark(title));
+  }
+  return marks.size === known.length || isExportOf(title, imported)
     ? title
-    : { ...title, importedAs: known.concat(unknown), isStarter: false };
+    : { ...title, importedAs: Array.from(marks), isStarter: false };
 }
 
 /** Whether the file is our own export of this very title. */

@@ -78,7 +78,7 @@ async function read(table: Table, reading: Reading): Promise<void> {
     }
     title.genres = readGenres(genres(row), reading);
     title.kind = kindOf(type, title.genres);
-    title.director = readPeople(tidyName(directors(row)), reading);
+    title.director = readPeople(directors(row), reading);
     title.rating ??= stars;
     if (rating(row) !== '' || isRatingsFile) {
       title.status = 'watched';

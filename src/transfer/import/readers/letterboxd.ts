@@ -1,7 +1,7 @@
 import { watchDateReader } from '../cells/dates';
 import { plainText } from '../cells/html';
 import { readStars, readYear } from '../cells/numbers';
-import { readNote, tidyName } from '../cells/texts';
+import { readNote } from '../cells/texts';
 import { addViewing, titleFor } from '../collect';
 import type { Header, Table, TableReader } from '../files/table';
 import { askIfWatched } from '../questions';
@@ -58,7 +58,7 @@ async function read(table: Table, reading: Reading): Promise<void> {
   await inSlices(table.rows, reading, row => {
     const title = titleFor(
       {
-        name: tidyName(name(row)),
+        name: name(row),
         year: readYear(year(row), reading),
         form: 'film',
       },

@@ -1,6 +1,6 @@
 import { watchDateReader } from '../cells/dates';
 import { readEpisodes, readProgress, readStars } from '../cells/numbers';
-import { keyword, readNote, tidyName } from '../cells/texts';
+import { keyword, readNote } from '../cells/texts';
 import { readStatus } from '../cells/words';
 import { addViewing, titleFor, UNDATED_WATCHES } from '../collect';
 import { textOf, type Part } from '../files/part';
@@ -33,7 +33,7 @@ export async function readMyAnimeList(
     const field = (name: string) => anime[name]?.trim() ?? '';
     const title = titleFor(
       {
-        name: tidyName(field('series_title')),
+        name: field('series_title'),
         form: FORMS.get(keyword(field('series_type'))),
         ids: idMarks('mal', field('series_animedb_id')),
       },

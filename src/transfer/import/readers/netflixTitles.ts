@@ -28,7 +28,7 @@ const EPISODE_MARKER = new RegExp(`\\((?:${numbered(EPISODE_WORD)})\\)$`);
 const FEWEST_UNLABELLED_EPISODES = 3;
 
 /** The film or series that one of Netflix's titles belongs to. */
-export interface Work {
+interface Work {
   name: string;
   form: Form;
   /** The name that this episode has where a history takes it for a film with a subtitle. */

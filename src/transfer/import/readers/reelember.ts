@@ -30,12 +30,12 @@ function cellReader({ header }: Table): (row: Row) => Cells {
     ]),
   );
   return row => column => {
-    const cell = row[places.get(column) ?? -1] ?? '';
-    // A note comes back exactly as it was written. In the last column, a CR is the line's end.
-    const isVerbatim =
-      column === 'note' && places.get(column) !== row.length - 1;
-    const text = withoutApostrophe(cell);
-    return isVerbatim ? text : text.trim();
+    const place = places.get(column) ?? -1;
+    const cell = row[place] ?? '';
+    // A note keeps even its closing spaces, unless they could be the line's end.
+    return column === 'note' && place < row.length - 1
+      ? withoutApostrophe(cell.trimStart())
+      : withoutApostrophe(cell.trim()).trim();
   };
 }
 

@@ -2,7 +2,7 @@ import { groupInto } from '../../../utils/collections';
 import { plural } from '../../../utils/format';
 import { watchDateReader } from '../cells/dates';
 import { parseNumber, readStars, readYear } from '../cells/numbers';
-import { readNote, readPeople, tidyName } from '../cells/texts';
+import { readNote, readPeople } from '../cells/texts';
 import { readGenres, readKind, readStatus } from '../cells/words';
 import { addViewing, titleFor } from '../collect';
 import type { Row } from '../files/csv';
@@ -16,6 +16,7 @@ import {
   COLUMN_NAMES,
   hasTitleColumn,
   knownPlaces,
+  rankHeader,
   RATING_SCALES,
   ratingNamesOutOf,
 } from './spreadsheetColumns';
@@ -67,17 +68,6 @@ function yearColumn({ rows, column }: Table): (row: Row) => string {
   return row => year(row) || (soleYears.get(nameKey(name(row))) ?? '');
 }
 
-const FOOTER = /^(?:(?:grand )?totals?|sum|average|```):?$/i;
-
-function withoutFooter(table: Table, reading: Reading): Table {
-  const label = table.rows[table.rows.length - 1]?.find(cell => cell.trim());
-  if (!FOOTER.test(label?.trim() ?? '')) {
-    return table;
-  }
-  reading.skip('Totals below the table');
-  return { ...table, rows: table.rows.slice(0, -1) };
-}
-
 function countUnreadCells({ header, rows }: Table, reading: Reading): void {
   const known = new Set(knownPlaces(header));
   rows.forEach(row =>
@@ -88,8 +78,7 @@ function countUnreadCells({ header, rows }: Table, reading: Reading): void {
   );
 }
 
-async function read(whole: Table, reading: Reading): Promise<void> {
-  const table = withoutFooter(whole, reading);
+async function read(table: Table, reading: Reading): Promise<void> {
   const column = (which: keyof typeof COLUMN_NAMES) =>
     table.column(...COLUMN_NAMES[which]);
   const name = column('title');
@@ -116,7 +105,7 @@ async function read(whole: Table, reading: Reading): Promise<void> {
     const kind = readKind(type(row), reading);
     const title = titleFor(
       {
-        name: tidyName(name(row)),
+        name: name(row),
         year: readYear(year(row), reading),
         form: kind && formOf({ kind }),
       },
@@ -126,7 +115,7 @@ async function read(whole: Table, reading: Reading): Promise<void> {
       return;
     }
     title.kind ??= kind;
-    title.director ??= readPeople(tidyName(director(row)), reading);
+    title.director ??= readPeople(director(row), reading);
     title.genres ??= genres(row) ? readGenres(genres(row), reading) : undefined;
     const status =
       readStatus(statusWord(row), reading) ??
@@ -165,6 +154,6 @@ async function read(whole: Table, reading: Reading): Promise<void> {
 export const spreadsheet: TableReader = {
   source: 'Spreadsheet',
   knowsHeader: hasTitleColumn,
-  isTyped: true,
+  rankTypedHeader: rankHeader,
   read,
 };

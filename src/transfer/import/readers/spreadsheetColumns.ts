@@ -1,3 +1,4 @@
+import { isNumber } from '../cells/numbers';
 import type { Header } from '../files/table';
 
 const RATING_NAMES = [
@@ -59,16 +60,26 @@ export const knownPlaces = (header: Header) =>
     .map(names => header.indexOf(...names))
     .filter(place => place >= 0);
 
-/** "Name" also heads contacts and bank statements, so it needs the other columns to vouch for it. */
+const namedCount = ({ cells }: Header) =>
+  cells.filter(cell => cell.trim()).length;
+
+/** More known names rank higher. Between equals, a lone cell is the caption. */
+export const rankHeader = (header: Header) =>
+  knownPlaces(header).length + (namedCount(header) > 1 ? 0.5 : 0);
+
 export function hasTitleColumn(header: Header): boolean {
+  // A row of data can hold the word "Film" too.
+  if (header.cells.some(isNumber)) {
+    return false;
+  }
   if (header.indexOf(...TITLE_NAMES) >= 0) {
     return true;
   }
+  // "Name" also heads contacts and bank statements, so the other columns must vouch for it.
   const { year, rating } = COLUMN_NAMES;
   return (
     header.has('Name') &&
     (header.indexOf(...year, ...rating, ...WATCH_DATE_NAMES) >= 0 ||
-      knownPlaces(header).length ===
-        header.cells.filter(cell => cell.trim()).length)
+      knownPlaces(header).length === namedCount(header))
   );
 }

@@ -5,7 +5,7 @@ import {
   readStars,
   readYear,
 } from '../cells/numbers';
-import { readNote, tidyName } from '../cells/texts';
+import { readNote } from '../cells/texts';
 import { addNote, titleFor } from '../collect';
 import type { Zip } from '../files/archives';
 import type { Part } from '../files/part';
@@ -41,7 +41,7 @@ function titleOf({ movie, show }: TraktRecord, reading: Reading) {
   const { trakt, imdb } = work.ids;
   const title = titleFor(
     {
-      name: tidyName(work.title),
+      name: work.title,
       year: readYear(work.year, reading),
       form,
       // Trakt numbers films and shows separately.
