@@ -53,6 +53,7 @@ export function LongList<Item>({ viewKey, ...props }: Props<Item>) {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={LET_ROWS_MOVE}
         contentContainerStyle={styles.content}
+        ListEmptyComponentStyle={styles.empty}
         {...props}
       />
     </View>
@@ -61,6 +62,7 @@ export function LongList<Item>({ viewKey, ...props }: Props<Item>) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, marginHorizontal: -sizes.gutter },
+  empty: { paddingTop: '18%' },
   content: {
     paddingHorizontal: sizes.gutter,
     paddingBottom: FLOATING_BUTTON_ROOM,

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { HeroWash } from '../components/HeroWash';
 import { BackupReminder } from '../components/home/BackupReminder';
@@ -11,9 +12,11 @@ import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { ScrollColumn } from '../components/ScrollColumn';
 import { useStack } from '../hooks/useStack';
+import { useLibrary } from '../store/LibraryProvider';
 
 export function HomeScreen() {
   const navigation = useStack();
+  const { entries } = useLibrary();
   return (
     <Screen isTab backdrop={<HeroWash />}>
       <ScrollColumn gap={18}>
@@ -32,6 +35,11 @@ export function HomeScreen() {
           label="Log a watch"
           onPress={() => navigation.navigate('EntryEditor', {})}
         />
+        {entries.length === 0 && (
+          <AppText color="muted" isCentred>
+            Each day that you log lights up a square. Tap one to see that day.
+          </AppText>
+        )}
         <BackupReminder />
         <Shelf heading="Continue watching" status="watching" />
         <Shelf heading="Up next" status="queued" />

@@ -48,10 +48,11 @@ export function TonightPickScreen({
   }
 
   return (
-    <Screen backdrop={<HeroWash genre={leadGenre(title.genres)} />}>
+    <Screen backdrop={<HeroWash isTall genre={leadGenre(title.genres)} />}>
       <NavBar />
       <ScrollColumn gap={16}>
         <Hero
+          isTall
           icon={KINDS[title.kind].icon}
           eyebrow="Tonight’s pick"
           title={title.name}

@@ -30,7 +30,7 @@ test('a right swipe fills the episodes, and its Undo restores them', async ({
   await expect(app.text('10 of 10')).toBeVisible();
   await app.tap('Undo');
   await expect(app.row('The Salt Road')).toHaveAccessibleName(
-    /Watching · 6 of 10/,
+    /Watching.* 6 of 10/,
   );
 });
 

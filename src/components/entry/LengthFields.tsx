@@ -7,6 +7,7 @@ import { useLibrary } from '../../store/LibraryProvider';
 import type { WatchEntry } from '../../types/library';
 import { FieldPair } from '../form/FieldPair';
 import { FormTextField } from '../form/FormTextField';
+import { Remark } from '../Remark';
 import type { EntryControl } from './entryForm';
 import { longDayWarning } from './longDayWarning';
 
@@ -26,25 +27,28 @@ export function LengthFields({
   const replaced =
     saved?.date === date ? (entryMinutes(library, saved) ?? 0) : 0;
   const dayTotal = minutesOn(library, date) - replaced + (Number(minutes) || 0);
+  const warning = longDayWarning(dayTotal);
   return (
-    <FieldPair>
-      <FormTextField
-        control={control}
-        name="minutes"
-        label="Minutes"
-        inputMode="numeric"
-        selectTextOnFocus
-        warning={longDayWarning(dayTotal)}
-      />
-      {hasEpisodes(kind) && (
+    <>
+      <FieldPair>
         <FormTextField
           control={control}
-          name="episodes"
-          label="Episodes"
+          name="minutes"
+          label="Minutes"
           inputMode="numeric"
           selectTextOnFocus
         />
-      )}
-    </FieldPair>
+        {hasEpisodes(kind) && (
+          <FormTextField
+            control={control}
+            name="episodes"
+            label="Episodes"
+            inputMode="numeric"
+            selectTextOnFocus
+          />
+        )}
+      </FieldPair>
+      {warning && <Remark tone="warning" text={warning} />}
+    </>
   );
 }

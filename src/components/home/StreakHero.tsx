@@ -12,7 +12,7 @@ export function StreakHero() {
   const streak = currentStreak(library, useToday());
   return (
     <Row wraps style={styles.hero}>
-      <View accessible>
+      <View accessible style={styles.streaks}>
         <AppText variant="caption" color="muted">
           Current streak
         </AppText>
@@ -31,4 +31,5 @@ export function StreakHero() {
 
 const styles = StyleSheet.create({
   hero: { justifyContent: 'space-between', rowGap: 12 },
+  streaks: { flexShrink: 1 },
 });

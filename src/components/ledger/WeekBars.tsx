@@ -5,7 +5,7 @@ import { useMotion } from '../../hooks/useMotion';
 import { useToday } from '../../store/deviceStore';
 import { useLibrary } from '../../store/LibraryProvider';
 import { formatDay } from '../../utils/days';
-import { formatCount, formatDuration, plural } from '../../utils/format';
+import { formatDuration, plural } from '../../utils/format';
 import { sum } from '../../utils/numbers';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -62,7 +62,7 @@ export function WeekBars() {
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
-                {minutes > 0 ? formatCount(minutes) : ''}
+                {minutes || ''}
               </AppText>
               <Bar share={minutes / most} />
               <AppText

@@ -1,7 +1,6 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KINDS } from '../../constants/kinds';
-import { STATUS_LABELS } from '../../constants/statuses';
 import { hasEpisodes } from '../../domain/progress';
 import { useStack } from '../../hooks/useStack';
 import { useSwipeActions } from '../../hooks/useSwipeActions';
@@ -30,7 +29,7 @@ interface Props {
 export const QueueRow = memo(({ title, sortFact }: Props) => {
   const navigation = useStack();
   const { markWatched, drop } = useSwipeActions(title);
-  const { id, name, kind, director, year, recommendedBy, status } = title;
+  const { id, name, kind, director, year, recommendedBy } = title;
   const facts = joinFacts(
     sortFact,
     director,
@@ -43,13 +42,6 @@ export const QueueRow = memo(({ title, sortFact }: Props) => {
     <SwipeRow key={id} onSwipeRight={markWatched} onSwipeLeft={drop}>
       {isSwiping => (
         <ListRow
-          aria-label={joinFacts(
-            name,
-            KINDS[kind].label,
-            facts,
-            STATUS_LABELS[status],
-            progress,
-          )}
           accessibilityActions={SWIPES}
           onAccessibilityAction={({ nativeEvent }) =>
             nativeEvent.actionName === 'drop' ? drop() : markWatched()
@@ -57,7 +49,11 @@ export const QueueRow = memo(({ title, sortFact }: Props) => {
           onPress={() =>
             isSwiping() || navigation.navigate('TitleDetail', { titleId: id })
           }
-          leading={<Thumbnail title={title} />}
+          leading={
+            <View role="img" aria-label={KINDS[kind].label}>
+              <Thumbnail title={title} />
+            </View>
+          }
         >
           <Row>
             <AppText variant="name" numberOfLines={2} fills>
@@ -65,7 +61,12 @@ export const QueueRow = memo(({ title, sortFact }: Props) => {
             </AppText>
             <StatusTag title={title} />
           </Row>
-          <AppText variant="caption" color="muted" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            color="muted"
+            numberOfLines={2}
+            style={styles.facts}
+          >
             {facts || KINDS[kind].label}
           </AppText>
           {progress && (
@@ -83,5 +84,7 @@ export const QueueRow = memo(({ title, sortFact }: Props) => {
 });
 
 const styles = StyleSheet.create({
+  // The line is English even when it opens with an Arabic name.
+  facts: { writingDirection: 'ltr' },
   count: { flexShrink: 0 },
 });

@@ -5,7 +5,6 @@ import { attempt, OPEN_FAILED } from '../../store/feedback';
 import type { Undo } from '../../store/libraryStore';
 import type {
   ImportAnswers,
-  ImportedHistory,
   ImportQuestion,
   ImportSummary,
 } from '../../transfer/import/types';
@@ -30,14 +29,6 @@ export function useImportFlow() {
   const [stage, setStage] = useState<Stage>({ name: 'choosing' });
   const reading = useRef<AbortController>(undefined);
   useEffect(() => () => reading.current?.abort(), []);
-
-  async function write(history: ImportedHistory, summary: ImportSummary) {
-    setStage({
-      name: 'imported',
-      summary,
-      undo: await actions.importHistory(history),
-    });
-  }
 
   async function read(file: PickedFile, answers: ImportAnswers) {
     reading.current?.abort();
@@ -67,11 +58,13 @@ export function useImportFlow() {
           answer: value => read(file, { ...answers, [question.id]: value }),
         });
       } else {
-        const { history, summary } = outcome;
+        const { summary, write } = outcome;
+        const confirm = async () =>
+          setStage({ name: 'imported', summary, undo: await write() });
         show({
           name: 'previewing',
           summary,
-          confirm: () => write(history, summary),
+          confirm,
         });
       }
     } catch (error) {

@@ -2,14 +2,12 @@ import { markBackedUp } from '../../domain/backupStatus';
 import { withSettings } from '../../domain/library';
 import type { FileService, PickedFile } from '../../services/types';
 import { writeBackup, type Backup } from '../../transfer/backup';
-import type { ImportedHistory, ReadOptions } from '../../transfer/import/types';
+import type { ReadOptions } from '../../transfer/import/types';
+import type { Library } from '../../types/library';
 import { localDayReader } from '../../utils/clock';
 import type { LibraryStore, Undo } from '../libraryStore';
 
 const JSON_TYPE = 'application/json';
-
-// Loaded on first use, so that launch does not pay for the readers and their libraries.
-const loadImporter = () => import('../../transfer/import');
 
 export function transferActions(store: LibraryStore, files: FileService) {
   const fileName = (contents: string, extension: string) =>
@@ -51,12 +49,14 @@ export function transferActions(store: LibraryStore, files: FileService) {
       });
     },
 
-    /** Reads a file and works out what it would add, or what must be asked first. Writes nothing. */
+    /** Reads a file and works out what it would add, or what must be asked first. Only `write` changes anything. */
     async previewImport(
       file: PickedFile,
       options: Pick<ReadOptions, 'answers' | 'onProgress'>,
     ) {
-      const { readHistory, mergeHistory } = await loadImporter();
+      // Loaded on first use, so that launch does not pay for the readers and their libraries.
+      const { readHistory, mergeHistory } =
+        await import('../../transfer/import');
       const context = store.ruleContext();
       const outcome = await readHistory(file, {
         ...options,
@@ -66,22 +66,21 @@ export function transferActions(store: LibraryStore, files: FileService) {
       if ('question' in outcome) {
         return outcome;
       }
-      const { summary } = mergeHistory(
-        store.state.getState().library,
-        outcome.history,
-        context,
-      );
-      return { history: outcome.history, summary };
-    },
+      const previewed = store.state.getState().library;
+      const merge = (library: Library) =>
+        mergeHistory(library, outcome.history, context);
+      const preview = merge(previewed);
 
-    async importHistory(history: ImportedHistory): Promise<Undo> {
-      const { mergeHistory } = await loadImporter();
-      const change = await store.apply((library, context) =>
-        withSettings(mergeHistory(library, history, context).library, {
-          onboarded: true,
-        }),
-      );
-      return () => store.revert(change);
+      async function write(): Promise<Undo> {
+        const change = await store.apply(library =>
+          withSettings(
+            (library === previewed ? preview : merge(library)).library,
+            { onboarded: true },
+          ),
+        );
+        return () => store.revert(change);
+      }
+      return { summary: preview.summary, write };
     },
 
     async shareRawData() {

@@ -46,9 +46,9 @@ export function drive(page) {
         .getByRole('button')
         .filter({ has: page.getByText(name, { exact: true }) }),
     queueRows: () =>
-      page.getByRole('button', {
-        name: / · (Queued|Watching|Watched|Dropped)/,
-      }),
+      app.button(
+        /^(Film|Series|Documentary|Anime|Short) .* (Queued|Watching|Watched|Dropped)/,
+      ),
     entryRows: () =>
       page.getByRole('button').filter({ hasText: /\d min|Minutes unknown/ }),
     cells: () => app.group('The last twelve weeks').getByRole('button'),

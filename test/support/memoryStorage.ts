@@ -1,12 +1,12 @@
 const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
 
 /** AsyncStorage as a Map, with the faults that a phone can have. */
-export function createMemoryStorage(texts = {}) {
+export function createMemoryStorage(texts: Record<string, string> = {}) {
   const values = new Map(Object.entries(texts));
   const storage = {
     values,
     /** What each setMany was given. */
-    writes: [],
+    writes: [] as Record<string, string>[],
     failNextWrite: false,
     failRemovals: false,
     failReads: false,
@@ -15,7 +15,7 @@ export function createMemoryStorage(texts = {}) {
       return [...values.keys()];
     },
 
-    async getMany(keys) {
+    async getMany(keys: string[]) {
       const found = keys.map(key => [key, values.get(key) ?? null]);
       if (
         storage.failReads ||
@@ -28,7 +28,7 @@ export function createMemoryStorage(texts = {}) {
       return Object.fromEntries(found);
     },
 
-    async setMany(entries) {
+    async setMany(entries: Record<string, string>) {
       if (storage.failNextWrite) {
         storage.failNextWrite = false;
         throw new Error('Database or disk is full');
@@ -37,7 +37,7 @@ export function createMemoryStorage(texts = {}) {
       Object.entries(entries).forEach(([key, text]) => values.set(key, text));
     },
 
-    async removeMany(keys) {
+    async removeMany(keys: string[]) {
       if (storage.failRemovals) {
         throw new Error('Database is locked');
       }
