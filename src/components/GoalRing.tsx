@@ -6,6 +6,7 @@ import { useMotion } from '../hooks/useMotion';
 import { useReducedMotion } from '../store/deviceStore';
 import { formatCount, formatShare } from '../utils/format';
 import { AppText } from './AppText';
+import { Row } from './Row';
 
 const CIRCLE = { cx: 50, cy: 50, r: 45.5, strokeWidth: 9, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * CIRCLE.r;
@@ -43,26 +44,28 @@ interface Props {
 }
 
 export function GoalRing({ label, value, goal, unit }: Props) {
+  // In a row, the ring's height follows its width, and its width its text.
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${label}: ${formatShare(value, goal)} ${unit}`}
-      style={styles.ring}
-    >
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Arc fraction={Math.min(1, value / goal)} />
+    <Row>
+      <View
+        accessible
+        role="img"
+        aria-label={`${label}: ${formatShare(value, goal)} ${unit}`}
+        style={styles.ring}
+      >
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Arc fraction={Math.min(1, value / goal)} />
+        </View>
+        <AppText variant="headline">{formatCount(value)}</AppText>
+        <AppText variant="axis" color="muted">
+          of {formatCount(goal)} {unit}
+        </AppText>
       </View>
-      <AppText variant="headline">{formatCount(value)}</AppText>
-      <AppText variant="axis" color="muted">
-        of {formatCount(goal)} {unit}
-      </AppText>
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  // It grows with its text.
   ring: {
     minWidth: 92,
     aspectRatio: 1,

@@ -8,11 +8,8 @@ export const minutesByDay = memoize(
   (library: Library): ReadonlyMap<Day, number> => {
     const totals = new Map<Day, number>();
     library.entries.forEach(entry => {
-      const { date } = entry;
-      totals.set(
-        date,
-        (totals.get(date) ?? 0) + (entryMinutes(library, entry) ?? 0),
-      );
+      const { date, minutes = entryMinutes(library, entry) ?? 0 } = entry;
+      totals.set(date, (totals.get(date) ?? 0) + minutes);
     });
     return totals;
   },

@@ -6,8 +6,8 @@ import type {
   Title,
   WatchEntry,
 } from '../types/library';
-import { dropRow } from '../utils/collections';
-import { findTitle, getEntry, getTitle, withEntry, withTitle } from './library';
+import { dropRow, putRow } from '../utils/collections';
+import { findTitle, getEntry, getTitle, withTitle } from './library';
 import { hasEpisodes, markLogged, stepEpisodes } from './progress';
 import { asOneOff, createTitle } from './titles';
 
@@ -29,22 +29,40 @@ function titleFor(
     : asOneOff(createTitle({ ...title, genres }, context));
 }
 
-/** Stores the entry, moves its title's progress by up to `episodes`, and records what it really moved. */
-function withProgressFrom(
-  library: Library,
+interface Logged {
+  entry: WatchEntry;
+  title: Title;
+}
+
+/** Moves the title's progress by up to `episodes`, and records on the entry how far it really moved. */
+function countEpisodes(
   entry: WatchEntry,
   title: Title,
   episodes: number,
   now: string,
-): Library {
+): Logged {
   if (entry.episodesAdded === undefined) {
-    return withEntry(withTitle(library, title), entry);
+    return { entry, title };
   }
   const stepped = stepEpisodes(title, episodes, now);
   const episodesAdded =
     entry.episodesAdded + stepped.episodesWatched - title.episodesWatched;
-  return withEntry(withTitle(library, stepped), { ...entry, episodesAdded });
+  return { entry: { ...entry, episodesAdded }, title: stepped };
 }
+
+/** The entry before its episodes were counted. One that never counts stays so. */
+const asUncounted = (entry: WatchEntry): WatchEntry =>
+  entry.episodesAdded ? { ...entry, episodesAdded: 0 } : entry;
+
+const withAdded = (library: Library, { entry, title }: Logged): Library => ({
+  ...withTitle(library, title),
+  entries: library.entries.concat(entry),
+});
+
+const withEdited = (library: Library, { entry, title }: Logged): Library => ({
+  ...withTitle(library, title),
+  entries: putRow(library.entries, entry),
+});
 
 /** Takes back what an entry that has left its title gave it. A one-off goes with its last entry. */
 function releaseTitle(
@@ -95,13 +113,8 @@ export function addEntry(
     episodesAdded: 0,
     createdAt: now,
   };
-  return withProgressFrom(
-    library,
-    entry,
-    title,
-    Math.max(0, episodesFor(title, draft) - stepped),
-    now,
-  );
+  const uncounted = Math.max(0, episodesFor(title, draft) - stepped);
+  return withAdded(library, countEpisodes(entry, title, uncounted, now));
 }
 
 export function editEntry(
@@ -117,21 +130,19 @@ export function editEntry(
   const episodes = episodesFor(title, draft);
 
   if (title.id !== before.titleId) {
-    const moved = {
-      ...edited,
-      episodesAdded: before.episodesAdded === undefined ? undefined : 0,
-    };
-    return releaseTitle(
-      withProgressFrom(library, moved, markLogged(title, now), episodes, now),
-      before,
+    const logged = countEpisodes(
+      asUncounted(edited),
+      markLogged(title, now),
+      episodes,
       now,
     );
+    return releaseTitle(withEdited(library, logged), before, now);
   }
   const more = episodes - episodesFor(title, before);
   // Fewer episodes take progress back only once they fall below what the entry added.
   const change =
     more >= 0 ? more : Math.min(0, episodes - (before.episodesAdded ?? 0));
-  return withProgressFrom(library, edited, title, change, now);
+  return withEdited(library, countEpisodes(edited, title, change, now));
 }
 
 export const deleteEntry = (
@@ -156,17 +167,13 @@ export function undeleteEntry(
   const original = getTitle(before, entry.titleId);
   const title = findTitle(library, entry.titleId);
   if (title === findTitle(after, entry.titleId)) {
-    return withEntry(withTitle(library, original), entry);
+    return withAdded(library, { entry, title: original });
   }
   if (!title) {
-    return withEntry(withTitle(library, asOneOff(original)), entry);
+    return withAdded(library, { entry, title: asOneOff(original) });
   }
-  const { episodesAdded = 0 } = entry;
-  return withProgressFrom(
+  return withAdded(
     library,
-    episodesAdded > 0 ? { ...entry, episodesAdded: 0 } : entry,
-    title,
-    episodesAdded,
-    now,
+    countEpisodes(asUncounted(entry), title, entry.episodesAdded ?? 0, now),
   );
 }

@@ -1,7 +1,12 @@
 import type { GenreSlot } from '../constants/genres';
 import type { Library, WatchEntry } from '../types/library';
 import { sum } from '../utils/numbers';
-import { compareText } from '../utils/text';
+import {
+  addToTally,
+  emptyTally,
+  rankGenres,
+  type GenreTally,
+} from './genreTally';
 import { entryMinutes } from './minutes';
 
 export interface GenreSlice {
@@ -12,17 +17,16 @@ export interface GenreSlice {
 const UNTAGGED: readonly GenreSlot[] = ['untagged'];
 
 /** Rounds down, then hands the lost minutes to the largest remainders, so that the total is kept. */
-function inWholeMinutes(slices: GenreSlice[]): GenreSlice[] {
-  const lost = Math.round(sum(slices.map(({ minutes }) => minutes % 1)));
-  return slices
-    .sort(
-      (a, b) =>
-        (b.minutes % 1) - (a.minutes % 1) || compareText(a.genre, b.genre),
-    )
-    .map(({ genre, minutes }, rank) => ({
-      genre,
-      minutes: Math.floor(minutes) + (rank < lost ? 1 : 0),
-    }));
+function inWholeMinutes(exact: GenreTally): GenreTally {
+  const genres = rankGenres(exact).sort(
+    (a, b) => (exact[b] % 1) - (exact[a] % 1),
+  );
+  const lost = Math.round(sum(genres.map(genre => exact[genre] % 1)));
+  const whole = emptyTally();
+  genres.forEach((genre, rank) => {
+    whole[genre] = Math.floor(exact[genre]) + (rank < lost ? 1 : 0);
+  });
+  return whole;
 }
 
 /** Minutes by genre, largest first. An entry's minutes go to its genres in equal shares. */
@@ -30,18 +34,15 @@ export function genreSplit(
   library: Library,
   entries: readonly WatchEntry[],
 ): GenreSlice[] {
-  const totals = new Map<GenreSlot, number>();
-  let share = 0;
-  const addShare = (genre: GenreSlot) =>
-    totals.set(genre, (totals.get(genre) ?? 0) + share);
+  const exact = emptyTally();
   entries.forEach(entry => {
     const genres = entry.genres.length > 0 ? entry.genres : UNTAGGED;
-    share = (entryMinutes(library, entry) ?? 0) / genres.length;
-    genres.forEach(addShare);
+    addToTally(
+      exact,
+      genres,
+      (entryMinutes(library, entry) ?? 0) / genres.length,
+    );
   });
-  return inWholeMinutes(
-    [...totals].map(([genre, minutes]) => ({ genre, minutes })),
-  )
-    .filter(slice => slice.minutes > 0)
-    .sort((a, b) => b.minutes - a.minutes || compareText(a.genre, b.genre));
+  const whole = inWholeMinutes(exact);
+  return rankGenres(whole).map(genre => ({ genre, minutes: whole[genre] }));
 }

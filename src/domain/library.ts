@@ -52,11 +52,6 @@ export const withTitle = (library: Library, title: Title): Library => ({
   titles: putRow(library.titles, title),
 });
 
-export const withEntry = (library: Library, entry: WatchEntry): Library => ({
-  ...library,
-  entries: putRow(library.entries, entry),
-});
-
 export const withSettings = (
   library: Library,
   changes: Partial<Settings>,

@@ -3,6 +3,7 @@ import type { Day, Library, WatchEntry } from '../types/library';
 import { memoize } from '../utils/memoize';
 import { compareText, fold, nameKey } from '../utils/text';
 import { titleKey } from './duplicates';
+import { getTitle } from './library';
 import { entryMinutes } from './minutes';
 
 export interface LogFilter {
@@ -32,34 +33,29 @@ export const newestFirst = memoize(
 
 const noteText = memoize((entry: WatchEntry) => fold(entry.note));
 
-function search(
-  library: Library,
-  entries: readonly WatchEntry[],
-  wanted: string,
-) {
-  const named = new Set(
-    library.titles
-      .filter(title => titleKey(title).includes(wanted))
-      .map(title => title.id),
-  );
-  return entries.filter(
-    entry => noteText(entry).includes(wanted) || named.has(entry.titleId),
-  );
-}
+const searchRows = memoize((library: Library) =>
+  newestFirst(library.entries).map(entry => ({
+    entry,
+    name: titleKey(getTitle(library, entry.titleId)),
+    note: noteText(entry),
+  })),
+);
+
+const search = (library: Library, wanted: string) =>
+  searchRows(library)
+    .filter(({ name, note }) => name.includes(wanted) || note.includes(wanted))
+    .map(row => row.entry);
 
 export function filterLog(
   library: Library,
   { query, stars, mood }: LogFilter,
 ): readonly WatchEntry[] {
-  let entries = newestFirst(library.entries);
+  const wanted = nameKey(query);
+  let entries = wanted ? search(library, wanted) : newestFirst(library.entries);
   if (stars) {
     entries = entries.filter(entry => Math.ceil(entry.stars ?? 0) === stars);
   }
-  if (mood) {
-    entries = entries.filter(entry => entry.mood === mood);
-  }
-  const wanted = nameKey(query);
-  return wanted ? search(library, entries, wanted) : entries;
+  return mood ? entries.filter(entry => entry.mood === mood) : entries;
 }
 
 /** Entries that run newest first, with a heading before each month's. */

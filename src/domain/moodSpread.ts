@@ -1,8 +1,7 @@
-import type { GenreId } from '../constants/genres';
+import type { GenreSlot } from '../constants/genres';
 import { MOOD_STEPS, type MoodStep } from '../constants/moods';
 import type { WatchEntry } from '../types/library';
-import { groupInto } from '../utils/collections';
-import { compareText } from '../utils/text';
+import { addToTally, emptyTally, rankGenres } from './genreTally';
 
 const GENRES_SHOWN = 3;
 
@@ -10,27 +9,28 @@ export interface MoodShare {
   mood: MoodStep;
   watches: number;
   /** The genres most often behind this mood. */
-  genres: GenreId[];
-}
-
-function commonestGenres(entries: readonly WatchEntry[]): GenreId[] {
-  const counts = new Map<GenreId, number>();
-  const count = (genre: GenreId) =>
-    counts.set(genre, (counts.get(genre) ?? 0) + 1);
-  entries.forEach(entry => entry.genres.forEach(count));
-  return [...counts]
-    .sort((a, b) => b[1] - a[1] || compareText(a[0], b[0]))
-    .slice(0, GENRES_SHOWN)
-    .map(([genre]) => genre);
+  genres: GenreSlot[];
 }
 
 /** The moods that were felt, commonest first. */
 export function moodSpread(entries: readonly WatchEntry[]): MoodShare[] {
-  const byMood = groupInto(entries, entry => entry.mood);
-  return MOOD_STEPS.flatMap(mood => {
-    const felt = byMood.get(mood);
-    return felt
-      ? { mood, watches: felt.length, genres: commonestGenres(felt) }
-      : [];
-  }).sort((a, b) => b.watches - a.watches);
+  const counts = MOOD_STEPS.map(mood => ({
+    mood,
+    watches: 0,
+    tally: emptyTally(),
+  }));
+  entries.forEach(({ mood, genres }) => {
+    const count = mood && counts[mood - 1];
+    if (count) {
+      count.watches++;
+      addToTally(count.tally, genres, 1);
+    }
+  });
+  return counts
+    .filter(({ watches }) => watches > 0)
+    .sort((a, b) => b.watches - a.watches)
+    .map(({ tally, ...share }) => ({
+      ...share,
+      genres: rankGenres(tally).slice(0, GENRES_SHOWN),
+    }));
 }

@@ -1,6 +1,6 @@
 import type { Status } from '../constants/statuses';
 import type { Library, Title } from '../types/library';
-import { groupInto } from '../utils/collections';
+import { flatten, groupInto } from '../utils/collections';
 import { sortBy } from '../utils/sortBy';
 import { titleKey } from './duplicates';
 import { sittingMinutes } from './minutes';
@@ -23,8 +23,8 @@ export const latestChangeFirst = (titles: readonly Title[]) =>
 
 export function inStatusOrder(titles: readonly Title[]): Title[] {
   const groups = groupInto(titles, title => title.status);
-  return STATUS_ORDER.flatMap(status =>
-    latestChangeFirst(groups.get(status) ?? []),
+  return flatten(
+    STATUS_ORDER.map(status => latestChangeFirst(groups.get(status) ?? [])),
   );
 }
 

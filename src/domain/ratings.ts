@@ -20,18 +20,24 @@ export function averageStars(
   return count > 0 ? total / count : undefined;
 }
 
-/** What the viewer thinks of a title: the average of its entries, or else the rating it was imported with. */
-export const ownRating = (
-  title: Title,
-  entries: readonly WatchEntry[] | undefined,
-) => averageStars(entries) ?? title.rating;
-
-/** Looks up the own rating of any of these titles, after one pass over the log. */
+/**
+ * Looks up what the viewer thinks of any of these titles: the average of its entries, or else the
+ * rating it was imported with.
+ */
 export function ownRatings(library: Library, titles: readonly Title[]) {
-  const entries = new Map<string, WatchEntry[]>();
-  titles.forEach(title => entries.set(title.id, []));
-  library.entries.forEach(entry => entries.get(entry.titleId)?.push(entry));
-  return (title: Title) => ownRating(title, entries.get(title.id));
+  const totals = new Map<string, { stars: number; count: number }>();
+  titles.forEach(title => totals.set(title.id, { stars: 0, count: 0 }));
+  library.entries.forEach(({ titleId, stars }) => {
+    const total = stars && totals.get(titleId);
+    if (total) {
+      total.stars += stars;
+      total.count++;
+    }
+  });
+  return ({ id, rating }: Title) => {
+    const total = totals.get(id);
+    return total?.count ? total.stars / total.count : rating;
+  };
 }
 
 export interface TrendWeek {

@@ -1,5 +1,5 @@
 import type { Library, Title } from '../types/library';
-import { groupInto } from '../utils/collections';
+import { flatten, groupInto } from '../utils/collections';
 import { memoize } from '../utils/memoize';
 import { mean } from '../utils/numbers';
 import { compareText, nameKey, tidySpaces } from '../utils/text';
@@ -22,7 +22,7 @@ const peopleOf = memoize((titles: readonly Title[]) => {
     ([key, same]) => ({
       key,
       name: same[0][0],
-      tips: same.flatMap(([, tips]) => tips),
+      tips: flatten(same.map(([, tips]) => tips)),
     }),
   );
 });
@@ -63,7 +63,7 @@ export function rankRecommenders(library: Library): Recommender[] {
   const people = peopleOf(library.titles);
   const ratingOf = ownRatings(
     library,
-    people.flatMap(person => person.tips),
+    flatten(people.map(person => person.tips)),
   );
   return people
     .map(({ name, tips }) => ({

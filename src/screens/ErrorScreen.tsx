@@ -10,11 +10,17 @@ import { useEraseAll } from '../hooks/useEraseAll';
 import { usePickBackup } from '../hooks/usePickBackup';
 import { useApp } from '../store/AppProvider';
 import { attempt } from '../store/feedback';
+import { notify } from '../store/noticeStore';
 
 export function ErrorScreen() {
   const { store, actions } = useApp();
   const failure = useStore(store.state, state => state.failure);
-  const [tryAgain, isTrying] = useBusy(store.load);
+  const [tryAgain, isTrying] = useBusy(async () => {
+    await store.load();
+    if (store.state.getState().status === 'failed') {
+      notify('Your library still can’t be opened', { tone: 'error' });
+    }
+  });
   const [exportRaw, isExporting] = useBusy(() =>
     attempt(actions.shareRawData, "Couldn't export — try again"),
   );
@@ -25,7 +31,7 @@ export function ErrorScreen() {
       <ScrollColumn>
         <Outcome
           isFailure
-          title="Your library couldn’t be opened"
+          title="Something went wrong"
           message={`${failure}\n\nNothing has been changed or deleted.`}
         />
         <Button label="Try again" isBusy={isTrying} onPress={tryAgain} />

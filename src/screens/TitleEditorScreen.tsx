@@ -21,6 +21,7 @@ import type { ScreenProps } from '../navigation/types';
 import { useActions } from '../store/AppProvider';
 import { confirmLoss } from '../store/dialogStore';
 import { useLibrary } from '../store/LibraryProvider';
+import { notify } from '../store/noticeStore';
 import { formatCount, plural } from '../utils/format';
 
 async function confirmProgress({
@@ -51,10 +52,15 @@ export function TitleEditorScreen({
   });
   const { control } = form;
 
+  // A filter, or a long list, can hide the new row.
+  async function add(facts: TitleFacts) {
+    await actions.addTitles([facts]);
+    notify('Added to your queue');
+  }
+
   const editor = useEditor(form, {
     confirm: confirmProgress,
-    save: facts =>
-      saved ? actions.editTitle(saved.id, facts) : actions.addTitles([facts]),
+    save: facts => (saved ? actions.editTitle(saved.id, facts) : add(facts)),
     close: () =>
       saved?.isOneOff
         ? navigation.goBack()

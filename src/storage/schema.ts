@@ -93,4 +93,10 @@ export const settingsSchema = v.object({
   bestStreakEnd: v.optional(day),
   lastBackupAt: v.optional(instant),
   backupReminderDismissed: v.boolean(),
+  /** The zone in which imports dated each span of time, given in milliseconds since 1970. */
+  importZones: v.optional(
+    v.array(
+      v.object({ from: v.number(), to: v.number(), timeZone: v.string() }),
+    ),
+  ),
 });

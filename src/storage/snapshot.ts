@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Library } from '../types/library';
+import { flatten } from '../utils/collections';
 import { collectionKeys, readCollection, writeCollection } from './collection';
 import { readDocument, writeDocument } from './documents';
 import { repage, type Page, type Row } from './pages';
@@ -26,7 +27,7 @@ export const snapshotKeys = ({ pages }: Snapshot) => [
 ];
 
 const rowsOf = <T extends Row>(pages: Page<T>[]) =>
-  ([] as T[]).concat(...pages.map(page => page.rows));
+  flatten(pages.map(page => page.rows));
 
 export function readSnapshot(texts: StoredTexts): Snapshot {
   const { settings } = readDocument(

@@ -1,2 +1,3 @@
-export const utf8Length = (text: string) =>
-  new TextEncoder().encode(text).length;
+const encoder = new TextEncoder();
+
+export const utf8Length = (text: string) => encoder.encode(text).length;

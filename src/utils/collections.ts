@@ -47,3 +47,7 @@ export const toggled = <T>(items: readonly T[], item: T): T[] =>
   items.includes(item)
     ? items.filter(other => other !== item)
     : [...items, item];
+
+/** For a few long lists, many times faster than `flat`. */
+export const flatten = <T>(lists: (readonly T[])[]) =>
+  ([] as T[]).concat(...lists);

@@ -152,6 +152,30 @@ test('an entry moves to another title', async ({ app }) => {
   await expect(app.row('Harbour Lights')).toContainText('Watched');
 });
 
+test('an entry keeps its episodes and minutes while it is moved to another series', async ({
+  app,
+}) => {
+  const titles = [
+    aSeries({ episodesWatched: 3 }),
+    aSeries({ name: 'Paper Comets', episodeMin: undefined }),
+  ];
+  await app.open({
+    titles,
+    entries: [
+      anEntry(titles[0], { minutes: 135, episodes: 3, episodesAdded: 3 }),
+    ],
+  });
+  await app.tab('Log');
+  await app.entryRows().click();
+  await app.tap('Change');
+  await app.field('Title').fill('paper');
+  await app.choose(/^Paper Comets/);
+  await app.save();
+  expect(await storedEntries(app)).toMatchObject([
+    { titleId: titles[1].id, minutes: 135, episodes: 3 },
+  ]);
+});
+
 test('editing an imported entry keeps its untouched fields as they were', async ({
   app,
 }) => {

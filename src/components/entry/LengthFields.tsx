@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { minutesOn } from '../../domain/activity';
 import { entryMinutes } from '../../domain/minutes';
 import { hasEpisodes } from '../../domain/progress';
@@ -24,6 +24,7 @@ export function LengthFields({
     control,
     name: ['kind', 'date', 'minutes'],
   });
+  const { errors } = useFormState({ control, name: 'episodes' });
   const replaced =
     saved?.date === date ? (entryMinutes(library, saved) ?? 0) : 0;
   const dayTotal = minutesOn(library, date) - replaced + (Number(minutes) || 0);
@@ -35,10 +36,11 @@ export function LengthFields({
           control={control}
           name="minutes"
           label="Minutes"
+          placeholder={saved && !saved.minutes ? 'Unknown' : undefined}
           inputMode="numeric"
           selectTextOnFocus
         />
-        {hasEpisodes(kind) && (
+        {(hasEpisodes(kind) || errors.episodes) && (
           <FormTextField
             control={control}
             name="episodes"

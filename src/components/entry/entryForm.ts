@@ -24,6 +24,10 @@ export function entryFormSchema(today: Day, saved?: WatchEntry) {
       message,
     );
 
+  // Changing a title's kind must not cost its entries their episodes.
+  const keptEpisodes = (titleId: string | null) =>
+    titleId === saved?.titleId ? saved.episodes : undefined;
+
   return v.pipe(
     v.object({
       titleId: v.nullable(v.string()),
@@ -54,11 +58,20 @@ export function entryFormSchema(today: Day, saved?: WatchEntry) {
       note: noteField(saved?.note),
     }),
     v.transform(
-      ({ titleId, name, kind, stars, mood, ...fields }): EntryDraft => ({
+      ({
+        titleId,
+        name,
+        kind,
+        stars,
+        mood,
+        episodes,
+        ...fields
+      }): EntryDraft => ({
         ...fields,
         title: titleId === null ? { name, kind } : { id: titleId },
         stars: stars ?? undefined,
         mood: mood ?? undefined,
+        episodes: hasEpisodes(kind) ? episodes : keptEpisodes(titleId),
       }),
     ),
   );

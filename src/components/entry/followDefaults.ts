@@ -11,6 +11,7 @@ import type { EntryForm } from './entryForm';
 export function followDefaults(
   form: EntryForm,
   titleOf: (id: string | undefined) => Title | undefined,
+  savedMinutes: number | undefined,
 ): () => void {
   const { getValues, setValue } = form;
 
@@ -37,11 +38,8 @@ export function followDefaults(
   const { unsubscribe } = form.watch((_, { name, type }) => {
     if (name === 'minutes' && type === 'change') {
       hasOwnMinutes = getValues('minutes') !== '';
-    } else if (name === 'kind') {
-      fill(
-        'episodes',
-        hasEpisodes(getValues('kind')) ? getValues('episodes') || '1' : '',
-      );
+    } else if (name === 'kind' && hasEpisodes(getValues('kind'))) {
+      fill('episodes', getValues('episodes') || '1');
     } else if (name === 'titleId') {
       const hasOwnGenres =
         getValues('genres').join() !== defaults.genres.join();
@@ -52,7 +50,7 @@ export function followDefaults(
       }
     }
     if ((name === 'titleId' || name === 'episodes') && !hasOwnMinutes) {
-      fill('minutes', currentDefaults().minutes);
+      fill('minutes', currentDefaults().minutes || numberText(savedMinutes));
     }
   });
   return unsubscribe;

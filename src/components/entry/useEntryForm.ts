@@ -40,8 +40,12 @@ export function useEntryForm({
   });
   useEffect(
     () =>
-      followDefaults(form, id => findTitle(store.state.getState().library, id)),
-    [form, store],
+      followDefaults(
+        form,
+        id => findTitle(store.state.getState().library, id),
+        saved?.minutes,
+      ),
+    [form, store, saved],
   );
 
   const editor = useEditor(form, {

@@ -1,6 +1,7 @@
 import type { FileService } from '../../services/types';
 import type { LibraryStore } from '../libraryStore';
 import { entryActions } from './entryActions';
+import { importActions } from './importActions';
 import { settingsActions } from './settingsActions';
 import { titleActions } from './titleActions';
 import { transferActions } from './transferActions';
@@ -11,6 +12,7 @@ export const createActions = (store: LibraryStore, files: FileService) => ({
   ...entryActions(store),
   ...settingsActions(store, files),
   ...transferActions(store, files),
+  ...importActions(store),
 });
 
 export type Actions = ReturnType<typeof createActions>;

@@ -1,10 +1,6 @@
 import { markBackedUp } from '../../domain/backupStatus';
-import { withSettings } from '../../domain/library';
-import type { FileService, PickedFile } from '../../services/types';
+import type { FileService } from '../../services/types';
 import { writeBackup, type Backup } from '../../transfer/backup';
-import type { ReadOptions } from '../../transfer/import/types';
-import type { Library } from '../../types/library';
-import { localDayReader } from '../../utils/clock';
 import type { LibraryStore, Undo } from '../libraryStore';
 
 const JSON_TYPE = 'application/json';
@@ -47,40 +43,6 @@ export function transferActions(store: LibraryStore, files: FileService) {
         mimeType: 'text/csv',
         text,
       });
-    },
-
-    /** Reads a file and works out what it would add, or what must be asked first. Only `write` changes anything. */
-    async previewImport(
-      file: PickedFile,
-      options: Pick<ReadOptions, 'answers' | 'onProgress'>,
-    ) {
-      // Loaded on first use, so that launch does not pay for the readers and their libraries.
-      const { readHistory, mergeHistory } =
-        await import('../../transfer/import');
-      const context = store.ruleContext();
-      const outcome = await readHistory(file, {
-        ...options,
-        today: context.today,
-        localDay: localDayReader(),
-      });
-      if ('question' in outcome) {
-        return outcome;
-      }
-      const previewed = store.state.getState().library;
-      const merge = (library: Library) =>
-        mergeHistory(library, outcome.history, context);
-      const preview = merge(previewed);
-
-      async function write(): Promise<Undo> {
-        const change = await store.apply(library =>
-          withSettings(
-            (library === previewed ? preview : merge(library)).library,
-            { onboarded: true },
-          ),
-        );
-        return () => store.revert(change);
-      }
-      return { summary: preview.summary, write };
     },
 
     async shareRawData() {

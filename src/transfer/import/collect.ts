@@ -1,10 +1,7 @@
-import {
-  MAX_IMPORTED_NOTE_LENGTH,
-  MAX_NAME_LENGTH,
-} from '../../constants/limits';
+import { MAX_NAME_LENGTH } from '../../constants/limits';
 import type { Day } from '../../types/library';
 import { fitsLength } from '../../utils/text';
-import { NOTE_TOO_LONG, readName } from './cells/texts';
+import { readName, readNote } from './cells/texts';
 import { nameMark } from './marks';
 import type { Reading } from './reading';
 import type { ImportedTitle, ImportedWatch, WatchDetails } from './types';
@@ -51,20 +48,12 @@ export function titleFor(
   return title;
 }
 
-export function addNote(
-  title: ImportedTitle,
-  note: string | undefined,
-  reading: Reading,
-): void {
+export function addNote(title: ImportedTitle, note: string | undefined): void {
   if (note === undefined || note === title.note) {
     return;
   }
   const joined = title.note === undefined ? note : `${title.note}\n\n${note}`;
-  if (joined.length > MAX_IMPORTED_NOTE_LENGTH) {
-    reading.skip(NOTE_TOO_LONG);
-  } else {
-    title.note = joined;
-  }
+  title.note = readNote(joined);
 }
 
 type Viewing = WatchDetails & { date: Day | undefined };
@@ -73,15 +62,11 @@ const isDated = (viewing: Viewing): viewing is ImportedWatch =>
   viewing.date !== undefined;
 
 /** A viewing without a date makes no entry, so its title keeps the stars and the note. */
-export function addViewing(
-  title: ImportedTitle,
-  viewing: Viewing,
-  reading: Reading,
-): void {
+export function addViewing(title: ImportedTitle, viewing: Viewing): void {
   if (isDated(viewing)) {
     title.watches.push(viewing);
   } else {
     title.rating ??= viewing.stars;
-    addNote(title, viewing.note, reading);
+    addNote(title, viewing.note);
   }
 }

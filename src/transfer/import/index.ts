@@ -1,2 +1,3 @@
 export { mergeHistory } from './merge/mergeHistory';
 export { readHistory } from './readHistory';
+export { steadyDates } from './steadyDates';

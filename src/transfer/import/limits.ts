@@ -1,4 +1,4 @@
-import { MEGABYTE } from '../../constants/limits';
+import { MAX_IMPORTED_NOTE_LENGTH, MEGABYTE } from '../../constants/limits';
 import { formatCount } from '../../utils/format';
 import { ViewerError } from '../../utils/ViewerError';
 
@@ -19,5 +19,13 @@ export function checkTextSize(bytes: number): void {
 export function checkRowCount(rows: number): void {
   if (rows > MAX_ROWS) {
     throw tooMuch(`${formatCount(MAX_ROWS)} rows`);
+  }
+}
+
+export function checkNoteLength(note: string): void {
+  if (note.length > MAX_IMPORTED_NOTE_LENGTH) {
+    throw new ViewerError(
+      `The note that starts “${note.slice(0, 30)}” has more than ${formatCount(MAX_IMPORTED_NOTE_LENGTH)} characters. Shorten it and try again.`,
+    );
   }
 }

@@ -120,3 +120,9 @@ describe.each(importFiles(1200, 1))('reading $source', ({ name, bytes }) => {
     }
   });
 });
+
+test('a note too long to store is never cut: its file is refused', async () => {
+  expect(
+    await refusalOf(csv('Title,Note', `Swan,${'a'.repeat(100_001)}`)),
+  ).toMatch(/more than 100,000 characters/);
+});

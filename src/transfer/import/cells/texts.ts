@@ -1,12 +1,7 @@
-import {
-  MAX_IMPORTED_NOTE_LENGTH,
-  MAX_NAME_LENGTH,
-} from '../../../constants/limits';
-import { formatCount } from '../../../utils/format';
+import { MAX_NAME_LENGTH } from '../../../constants/limits';
 import { fitsLength, fold, nameKey, tidySpaces } from '../../../utils/text';
+import { checkNoteLength } from '../limits';
 import type { Tally } from '../reading';
-
-export const NOTE_TOO_LONG = `Ends of notes over ${formatCount(MAX_IMPORTED_NOTE_LENGTH)} characters`;
 
 const PLAIN_WORDS = /^[!-~]+(?: [!-~]+)*$/;
 
@@ -47,13 +42,8 @@ export function readPeople(cell: string, tally: Tally): string | undefined {
     : tally.skip(`Lists of people over ${MAX_NAME_LENGTH} characters`);
 }
 
-export function readNote(text: string, tally: Tally): string | undefined {
-  if (text.length <= MAX_IMPORTED_NOTE_LENGTH) {
-    return text || undefined;
-  }
-  tally.skip(NOTE_TOO_LONG);
-  // The cut must not leave half an emoji.
-  return text
-    .slice(0, MAX_IMPORTED_NOTE_LENGTH)
-    .replace(/[\uD800-\uDBFF]$/, '');
+/** A note is kept whole, so a file with one that could not be stored is refused. */
+export function readNote(text: string): string | undefined {
+  checkNoteLength(text);
+  return text || undefined;
 }

@@ -56,7 +56,7 @@ async function read(table: Table, reading: Reading): Promise<void> {
       return;
     }
     const stars = readStars(rating(row), 10, reading);
-    const note = readNote(description(row), reading);
+    const note = readNote(description(row));
     const named = {
       name: tidyName(name(row)),
       year: readYear(year(row), reading),
@@ -83,7 +83,7 @@ async function read(table: Table, reading: Reading): Promise<void> {
     if (rating(row) !== '' || isRatingsFile) {
       title.status = 'watched';
     }
-    addNote(title, note, reading);
+    addNote(title, note);
     const minutes = readMinutes(runtime(row), reading);
     if (type !== 'series') {
       title.runtimeMin = minutes;

@@ -60,7 +60,7 @@ export async function foldEpisodes(
     if (!series) {
       return;
     }
-    addNote(series, note, reading);
+    addNote(series, note);
     reading.skip(
       isRated
         ? 'Ratings of single episodes'

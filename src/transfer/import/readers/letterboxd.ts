@@ -78,15 +78,11 @@ async function read(table: Table, reading: Reading): Promise<void> {
       reading.skip('Tags');
     }
     const html = words(row);
-    addViewing(
-      title,
-      {
-        date: readDate(watchedOn(row)),
-        stars: readStars(rating(row), 5, reading),
-        note: html ? readNote(plainText(html), reading) : undefined,
-      },
-      reading,
-    );
+    addViewing(title, {
+      date: readDate(watchedOn(row)),
+      stars: readStars(rating(row), 5, reading),
+      note: html ? readNote(plainText(html)) : undefined,
+    });
   });
 }
 

@@ -54,16 +54,10 @@ export async function readMyAnimeList(
     title.rating = readStars(field('my_score'), 10, reading);
 
     const finished = field('my_finish_date');
-    addViewing(
-      title,
-      {
-        date: PARTLY_UNKNOWN_DATE.test(finished)
-          ? undefined
-          : readDate(finished),
-        note: readNote(field('my_comments'), reading),
-      },
-      reading,
-    );
+    addViewing(title, {
+      date: PARTLY_UNKNOWN_DATE.test(finished) ? undefined : readDate(finished),
+      note: readNote(field('my_comments')),
+    });
     reading.skip(
       UNDATED_WATCHES,
       readProgress(field('my_times_watched'), reading) ?? 0,

@@ -48,7 +48,7 @@ function addFacts(title: ImportedTitle, cell: Cells, reading: Reading): void {
   title.episodeMin = readEpisodeMinutes(cell('episodeMinutes'), reading);
   title.rating = readStars(cell('rating'), 5, reading);
   title.recommendedBy = readPeople(cell('recommendedBy'), reading);
-  addNote(title, readNote(cell('note'), reading), reading);
+  addNote(title, readNote(cell('note')));
 }
 
 function watchDetails(cell: Cells, reading: Reading) {
@@ -61,7 +61,7 @@ function watchDetails(cell: Cells, reading: Reading) {
     episodes: readEpisodes(cell('episodes'), reading),
     // An entry with a mood was logged in the app, where having no genre is a choice.
     genres: mood || genres.length > 0 ? genres : undefined,
-    note: readNote(cell('note'), reading),
+    note: readNote(cell('note')),
   };
 }
 
@@ -104,7 +104,7 @@ async function read(table: Table, reading: Reading): Promise<void> {
       const date = cell('date')
         ? readDate(cell('date'))
         : reading.skip(UNDATED_WATCHES);
-      addViewing(title, { date, ...watchDetails(cell, reading) }, reading);
+      addViewing(title, { date, ...watchDetails(cell, reading) });
     } else {
       addFacts(title, cell, reading);
     }

@@ -124,18 +124,14 @@ async function read(table: Table, reading: Reading): Promise<void> {
       title.status = status === 'queued' ? title.status : status;
       settled.add(title);
     }
-    addViewing(
-      title,
-      {
-        date:
-          status === 'queued' && watchedOn(row)
-            ? reading.skip('Dates of titles not watched yet')
-            : readDate(watchedOn(row)),
-        stars: readStars(rating(row), scale, reading),
-        note: readNote(note(row), reading),
-      },
-      reading,
-    );
+    addViewing(title, {
+      date:
+        status === 'queued' && watchedOn(row)
+          ? reading.skip('Dates of titles not watched yet')
+          : readDate(watchedOn(row)),
+      stars: readStars(rating(row), scale, reading),
+      note: readNote(note(row)),
+    });
   });
 
   const open = Array.from(reading.titles.values()).filter(

@@ -99,7 +99,7 @@ export async function readTrakt(
     if (!title) {
       return;
     }
-    addNote(title, readNote(record.notes, reading), reading);
+    addNote(title, readNote(record.notes));
     if (role === 'play' && !(id && playIds.has(id))) {
       playIds.add(id);
       playsOf(title).history.push({
