@@ -1,13 +1,12 @@
+import { STAR_VALUES } from '../constants/limits';
 import { plural } from '../utils/format';
 import { Icon } from './Icon';
 import { Row } from './Row';
 
-export const STAR_STEPS = [1, 2, 3, 4, 5];
-
 export function Stars({ count }: { count: number }) {
   return (
     <Row gap={0} role="img" aria-label={plural(count, 'star')}>
-      {STAR_STEPS.map(step =>
+      {STAR_VALUES.map(step =>
         count > step - 1 ? (
           <Icon
             key={step}

@@ -8,6 +8,8 @@ export const MAX_NOTE_LENGTH = 5000;
 /** An imported note is kept whole, but one row must still fit a value that Android can read back. */
 export const MAX_IMPORTED_NOTE_LENGTH = 100_000;
 
+export const STAR_VALUES = [1, 2, 3, 4, 5];
+
 export const MINUTES_PER_DAY = 1440;
 
 export const YEAR_RANGE: Range = { min: 1870, max: 2200 };

@@ -7,6 +7,9 @@ import { clamp } from '../utils/numbers';
 export const hasEpisodes = (kind: Kind) =>
   kind === 'series' || kind === 'anime';
 
+export const hasEpisodesLeft = (title: Title) =>
+  hasEpisodes(title.kind) && title.episodesWatched !== title.episodesTotal;
+
 /** From 0 to 1, or undefined where there is no bar to fill. */
 export const progressOf = ({ kind, episodesWatched, episodesTotal }: Title) =>
   hasEpisodes(kind) && episodesTotal !== undefined
@@ -61,8 +64,8 @@ export function stepEpisodes(title: Title, count: number, now: string): Title {
 
 /** The status that logging a watch gives, before its episodes are counted. */
 export function markLogged(title: Title, now: string): Title {
-  const goesOn = hasEpisodes(title.kind) && title.status !== 'watched';
-  return withStatus(title, goesOn ? 'watching' : 'watched', now);
+  const isInProgress = hasEpisodesLeft(title) && title.status !== 'watched';
+  return withStatus(title, isInProgress ? 'watching' : 'watched', now);
 }
 
 export function markWatched(title: Title, now: string): Title {

@@ -1,7 +1,12 @@
 import type { Library, RuleContext, Title } from '../types/library';
 import { dropRow } from '../utils/collections';
 import { entriesOf, getTitle, withTitle } from './library';
-import { hasEpisodes, stepEpisodes, withStatus } from './progress';
+import {
+  hasEpisodes,
+  hasEpisodesLeft,
+  stepEpisodes,
+  withStatus,
+} from './progress';
 
 /** What the viewer can say about a title. */
 export type TitleFacts = Pick<Title, 'name' | 'kind'> &
@@ -87,12 +92,10 @@ export const asOneOff = (title: Title): Title => ({
 
 /** A series with episodes still to come is being watched; anything else has been. */
 export function addToQueue(title: Title, now: string): Title {
-  const isUnderWay =
-    hasEpisodes(title.kind) && title.episodesWatched !== title.episodesTotal;
   return {
     ...title,
     isOneOff: false,
-    status: isUnderWay ? 'watching' : 'watched',
+    status: hasEpisodesLeft(title) ? 'watching' : 'watched',
     statusChangedAt: now,
     updatedAt: now,
   };

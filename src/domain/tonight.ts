@@ -3,7 +3,7 @@ import type { Kind } from '../constants/kinds';
 import type { Title } from '../types/library';
 import { formatCount, formatDuration } from '../utils/format';
 import { sittingMinutes } from './minutes';
-import { hasEpisodes } from './progress';
+import { hasEpisodes, hasEpisodesLeft } from './progress';
 
 export interface Wish {
   /** Undefined is any length, the only wish that a title of unknown length can meet. */
@@ -59,21 +59,16 @@ function lengthReason(title: Title, available: number | undefined): string {
     : `${runs}, leaving ${formatDuration(available - minutes)} to spare.`;
 }
 
-function standingReason({
-  status,
-  kind,
-  episodesWatched,
-  episodesTotal,
-}: Title): string {
-  if (status === 'queued') {
+function describeStatus(title: Title): string {
+  if (title.status === 'queued') {
     return 'It is waiting in your queue.';
   }
-  return hasEpisodes(kind) && episodesWatched !== episodesTotal
-    ? `Episode ${formatCount(episodesWatched + 1)} is next.`
+  return hasEpisodesLeft(title)
+    ? `Episode ${formatCount(title.episodesWatched + 1)} is next.`
     : 'You have already started it.';
 }
 
 export const reasonsFor = (title: Title, wish: Wish): string[] => [
   lengthReason(title, wish.minutes),
-  standingReason(title),
+  describeStatus(title),
 ];

@@ -4,13 +4,13 @@ import { Footer } from '../components/Footer';
 import { Field } from '../components/form/Field';
 import { ScrollColumn } from '../components/ScrollColumn';
 import { Sheet } from '../components/Sheet';
-import { STAR_STEPS } from '../components/Stars';
+import { STAR_VALUES } from '../constants/limits';
 import { MOOD_OPTIONS, type MoodStep } from '../constants/moods';
 import type { ScreenProps } from '../navigation/types';
 import { useViewStore } from '../store/viewStore';
 import { plural } from '../utils/format';
 
-const STAR_OPTIONS = STAR_STEPS.map(value => ({
+const STAR_OPTIONS = STAR_VALUES.map(value => ({
   value,
   label: plural(value, 'star'),
 }));

@@ -3,11 +3,11 @@ import { ViewerError } from '../utils/ViewerError';
 import { FORMAT_VERSION } from './schema';
 import type { StoredTexts } from './types';
 
-export const damaged = (key: string, fault: string) =>
+const createCorruptionError = (key: string, fault: string) =>
   new ViewerError(`Part of your library (“${key}”) ${fault}.`);
 
 export const unexpected = (key: string) =>
-  damaged(key, 'does not hold what it should');
+  createCorruptionError(key, 'does not hold what it should');
 
 /** Takes its fields as JSON text, so that rows are serialised only once. */
 export const writeDocument = (key: string, fields: string) =>
@@ -15,12 +15,12 @@ export const writeDocument = (key: string, fields: string) =>
 
 function parse(key: string, text: string | null | undefined): unknown {
   if (!text) {
-    throw damaged(key, 'is missing');
+    throw createCorruptionError(key, 'is missing');
   }
   try {
     return JSON.parse(text);
   } catch {
-    throw damaged(key, 'is cut short or garbled');
+    throw createCorruptionError(key, 'is cut short or garbled');
   }
 }
 

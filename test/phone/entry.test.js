@@ -95,3 +95,45 @@ test('the tabs and Settings draw without an error', async () => {
   ).toBeOnTheScreen();
   expect(error).not.toHaveBeenCalled();
 });
+
+describe('queue row accessibility actions', () => {
+  const findStoredTitle = titleName =>
+    storedRows('titles').find(title => title.name === titleName);
+
+  async function fireAccessibilityAction(titleName, actionName) {
+    // titleName also matches a shelf card on Home; director matches only the queue row.
+    const { director } = findStoredTitle(titleName);
+    const row = screen.getByRole('button', { name: new RegExp(director) });
+    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });
+    await settle();
+  }
+
+  beforeEach(async () => {
+    await launch();
+    await tap(/starter titles/);
+    await openTab('Queue');
+  });
+
+  test('drop stores the status "dropped"', async () => {
+    await fireAccessibilityAction('Parasite', 'drop');
+
+    expect(findStoredTitle('Parasite').status).toBe('dropped');
+  });
+
+  test('markWatched stores the series as fully watched', async () => {
+    await fireAccessibilityAction('Chernobyl', 'markWatched');
+
+    expect(findStoredTitle('Chernobyl')).toMatchObject({
+      status: 'watched',
+      episodesWatched: 5,
+    });
+  });
+
+  test('markWatched opens the quick-log sheet', async () => {
+    await fireAccessibilityAction('Chernobyl', 'markWatched');
+
+    expect(
+      screen.getByText('Marked as watched. How was it?'),
+    ).toBeOnTheScreen();
+  });
+});

@@ -15,6 +15,7 @@ test.each([
   [aTitle(), 'watched 0'],
   [aTitle({ kind: 'short', status: 'dropped' }), 'watched 0'],
   [aSeries(), 'watching 3'],
+  [aSeries({ status: 'dropped', episodesWatched: 10 }), 'watched 10'],
   [aSeries({ kind: 'anime', status: 'dropped' }), 'watching 3'],
   [aSeries({ status: 'watching', episodesWatched: 7 }), 'watched 10'],
   [aSeries({ status: 'watched', episodesWatched: 10 }), 'watched 10'],

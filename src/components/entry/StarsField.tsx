@@ -2,11 +2,11 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AirbnbRating } from 'react-native-ratings';
 import starImage from '../../../assets/images/star.png';
+import { STAR_VALUES } from '../../constants/limits';
 import { colors } from '../../constants/theme';
 import { plural } from '../../utils/format';
 import { Field } from '../form/Field';
 import { Row } from '../Row';
-import { STAR_STEPS } from '../Stars';
 import { Touchable } from '../Touchable';
 import type { EntryControl } from './entryForm';
 
@@ -32,7 +32,7 @@ export function StarsField({ control }: { control: EntryControl }) {
       error={fieldState.error?.message}
     >
       <Row role="radiogroup" aria-label="Stars" gap={4} style={styles.stars}>
-        {STAR_STEPS.map(step => (
+        {STAR_VALUES.map(step => (
           // The library's stars have no role or name, so each sits in a control that has.
           <Touchable
             key={step}

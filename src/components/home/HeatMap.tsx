@@ -7,8 +7,8 @@ import { useLibrary } from '../../store/LibraryProvider';
 import { dayOfMonth, formatDay } from '../../utils/days';
 import { formatWeekdayDate, plural } from '../../utils/format';
 import { AppText } from '../AppText';
+import { HeatGrid } from '../HeatGrid';
 import { Touchable } from '../Touchable';
-import { HeatGrid } from './HeatGrid';
 
 const WEEKDAY_LABELS = ['M', '', 'W', '', 'F', '', 'S'];
 const WEEKS_A_LABEL_NEEDS = 3;

@@ -2,7 +2,7 @@ import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KINDS } from '../../constants/kinds';
 import { colors } from '../../constants/theme';
-import { hasEpisodes } from '../../domain/progress';
+import { hasEpisodes, hasEpisodesLeft } from '../../domain/progress';
 import { useStack } from '../../hooks/useStack';
 import { useActions } from '../../store/AppProvider';
 import { attempt } from '../../store/feedback';
@@ -49,7 +49,7 @@ function PlusOne({ title: { id, name } }: { title: Title }) {
 export const ShelfCard = memo(({ title }: { title: Title }) => {
   const navigation = useStack();
   const { kind, year, recommendedBy } = title;
-  const isUnderWay = title.status === 'watching' && hasEpisodes(kind);
+  const isInProgress = title.status === 'watching' && hasEpisodes(kind);
   const about = recommendedBy
     ? `from ${recommendedBy}`
     : joinFacts(KINDS[kind].label, year);
@@ -63,14 +63,12 @@ export const ShelfCard = memo(({ title }: { title: Title }) => {
       >
         <Poster title={title}>
           <AppText variant="tag" numberOfLines={1}>
-            {isUnderWay ? episodeCount(title) : about}
+            {isInProgress ? episodeCount(title) : about}
           </AppText>
-          {isUnderWay && <EpisodeBar title={title} />}
+          {isInProgress && <EpisodeBar title={title} />}
         </Poster>
       </Touchable>
-      {isUnderWay && title.episodesWatched !== title.episodesTotal && (
-        <PlusOne title={title} />
-      )}
+      {isInProgress && hasEpisodesLeft(title) && <PlusOne title={title} />}
     </View>
   );
 });

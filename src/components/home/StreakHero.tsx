@@ -4,8 +4,8 @@ import { useToday } from '../../store/deviceStore';
 import { useLibrary } from '../../store/LibraryProvider';
 import { plural } from '../../utils/format';
 import { AppText } from '../AppText';
+import { DailyRing } from '../DailyRing';
 import { Row } from '../Row';
-import { DailyRing } from './DailyRing';
 
 export function StreakHero() {
   const library = useLibrary();

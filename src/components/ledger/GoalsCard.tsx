@@ -5,8 +5,8 @@ import { useToday } from '../../store/deviceStore';
 import { useLibrary } from '../../store/LibraryProvider';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { DailyRing } from '../DailyRing';
 import { GoalRing } from '../GoalRing';
-import { DailyRing } from '../home/DailyRing';
 import { Row } from '../Row';
 
 function Captioned({

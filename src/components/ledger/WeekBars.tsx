@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/theme';
 import { lastSevenDays } from '../../domain/activity';
@@ -28,6 +29,20 @@ function Bar({ share }: { share: number }) {
   );
 }
 
+function BarLabel({ children }: PropsWithChildren) {
+  return (
+    <AppText
+      variant="axis"
+      color="muted"
+      isCentred
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
+      {children}
+    </AppText>
+  );
+}
+
 export function WeekBars() {
   const days = lastSevenDays(useLibrary(), useToday());
   const values = days.map(day => day.minutes);
@@ -55,25 +70,9 @@ export function WeekBars() {
         >
           {days.map(({ day, minutes }) => (
             <View key={day} style={styles.day}>
-              <AppText
-                variant="axis"
-                color="muted"
-                isCentred
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {minutes || ''}
-              </AppText>
+              <BarLabel>{minutes || ''}</BarLabel>
               <Bar share={minutes / most} />
-              <AppText
-                variant="axis"
-                color="muted"
-                isCentred
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {formatDay(day, 'ddd')}
-              </AppText>
+              <BarLabel>{formatDay(day, 'ddd')}</BarLabel>
             </View>
           ))}
         </View>

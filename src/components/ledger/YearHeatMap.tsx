@@ -5,7 +5,7 @@ import { plural } from '../../utils/format';
 import { sum } from '../../utils/numbers';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { HeatGrid } from '../home/HeatGrid';
+import { HeatGrid } from '../HeatGrid';
 
 const MOST_WEEKS_IN_A_MONTH = 6;
 

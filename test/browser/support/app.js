@@ -27,8 +27,8 @@ function exchangeStored(texts) {
   });
 }
 
-/** The app as a viewer meets it: things are found by role and name. */
-export function drive(page) {
+/** Creates a page object for `page` whose locators use ARIA roles and accessible names. */
+function createAppDriver(page) {
   const byRole = role => name => page.getByRole(role, { name, exact: true });
   const app = {
     page,
@@ -225,7 +225,7 @@ export const test = base.extend({
         );
       return isOwnFile || complaints.push(`Requested ${request.url()}`);
     });
-    await run(drive(page));
+    await run(createAppDriver(page));
     expect(
       complaints.filter(complaint => !expectedErrors?.test(complaint)),
     ).toEqual([]);

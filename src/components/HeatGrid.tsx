@@ -1,7 +1,7 @@
 import Svg, { Rect } from 'react-native-svg';
-import { colors, heatColors } from '../../constants/theme';
-import type { HeatCell } from '../../domain/heatMap';
-import type { Day } from '../../types/library';
+import { colors, heatColors } from '../constants/theme';
+import type { HeatCell } from '../domain/heatMap';
+import type { Day } from '../types/library';
 
 const PITCH = 26;
 // A cell grows with its level, so that colour is not the only sign.

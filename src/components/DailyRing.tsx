@@ -1,7 +1,7 @@
-import { minutesOn } from '../../domain/activity';
-import { useToday } from '../../store/deviceStore';
-import { useLibrary } from '../../store/LibraryProvider';
-import { GoalRing } from '../GoalRing';
+import { minutesOn } from '../domain/activity';
+import { useToday } from '../store/deviceStore';
+import { useLibrary } from '../store/LibraryProvider';
+import { GoalRing } from './GoalRing';
 
 export function DailyRing() {
   const library = useLibrary();
