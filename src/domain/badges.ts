@@ -1,8 +1,14 @@
 import { BADGE_IDS, type BadgeId } from '../constants/badges';
 import { KIND_IDS } from '../constants/kinds';
-import type { Day, Library, RuleContext } from '../types/library';
+import type {
+  Day,
+  Library,
+  RuleContext,
+  Title,
+  WatchEntry,
+} from '../types/library';
+import { groupInto } from '../utils/collections';
 import { daysAtDailyGoal, titlesThisYear } from './goals';
-import { getTitle } from './library';
 import { hasEpisodes } from './progress';
 
 interface Progress {
@@ -13,12 +19,22 @@ interface Progress {
 
 export type BadgeStanding = { id: BadgeId } & ({ earnedAt: string } | Progress);
 
-function kindsLogged(library: Library): number {
-  const kinds = new Set<string>();
-  library.entries.forEach(entry =>
-    kinds.add(getTitle(library, entry.titleId).kind),
+/** Returns whether any of `entries` references one of `titles`. */
+function hasLoggedTitle(
+  titles: readonly Title[],
+  entries: readonly WatchEntry[],
+): boolean {
+  const titleIds = new Set(titles.map(title => title.id));
+  return (
+    titleIds.size > 0 && entries.some(entry => titleIds.has(entry.titleId))
   );
-  return kinds.size;
+}
+
+function countLoggedKinds({ titles, entries }: Library): number {
+  const titlesByKind = groupInto(titles, title => title.kind);
+  return [...titlesByKind.values()].filter(titlesOfKind =>
+    hasLoggedTitle(titlesOfKind, entries),
+  ).length;
 }
 
 function genresLogged(library: Library): number {
@@ -29,19 +45,11 @@ function genresLogged(library: Library): number {
 }
 
 function hasCompletedSeries({ titles, entries }: Library): boolean {
-  const finished = new Set(
-    titles
-      .filter(
-        title =>
-          hasEpisodes(title.kind) &&
-          title.status === 'watched' &&
-          !title.isOneOff,
-      )
-      .map(title => title.id),
+  const completedSeries = titles.filter(
+    title =>
+      hasEpisodes(title.kind) && title.status === 'watched' && !title.isOneOff,
   );
-  return (
-    finished.size > 0 && entries.some(entry => finished.has(entry.titleId))
-  );
+  return hasLoggedTitle(completedSeries, entries);
 }
 
 const PROGRESS: Record<BadgeId, (library: Library, today: Day) => Progress> = {
@@ -51,7 +59,7 @@ const PROGRESS: Record<BadgeId, (library: Library, today: Day) => Progress> = {
   'week-streak': ({ settings }) => ({ have: settings.bestStreak, need: 7 }),
   'month-streak': ({ settings }) => ({ have: settings.bestStreak, need: 30 }),
   'all-kinds': library => ({
-    have: kindsLogged(library),
+    have: countLoggedKinds(library),
     need: KIND_IDS.length,
   }),
   'ten-genres': library => ({ have: genresLogged(library), need: 10 }),

@@ -1,7 +1,7 @@
 import type { MoodStep } from '../constants/moods';
 import type { Day, Library, WatchEntry } from '../types/library';
 import { memoize } from '../utils/memoize';
-import { compareText, fold, nameKey } from '../utils/text';
+import { compareText, foldText, nameKey } from '../utils/text';
 import { titleKey } from './duplicates';
 import { getTitle } from './library';
 import { entryMinutes } from './minutes';
@@ -31,7 +31,7 @@ export const newestFirst = memoize(
       .reverse(),
 );
 
-const noteText = memoize((entry: WatchEntry) => fold(entry.note));
+const noteText = memoize((entry: WatchEntry) => foldText(entry.note));
 
 const searchRows = memoize((library: Library) =>
   newestFirst(library.entries).map(entry => ({

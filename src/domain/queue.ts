@@ -3,7 +3,7 @@ import type { Kind } from '../constants/kinds';
 import type { Status } from '../constants/statuses';
 import type { Title } from '../types/library';
 import { memoize } from '../utils/memoize';
-import { fold, nameKey } from '../utils/text';
+import { foldText, nameKey } from '../utils/text';
 
 export interface QueueFilter {
   /** Undefined is the All chip: everything but dropped. */
@@ -13,7 +13,7 @@ export interface QueueFilter {
 }
 
 const searchText = memoize(({ name, director, recommendedBy, genres }: Title) =>
-  fold(
+  foldText(
     [
       name,
       director,

@@ -1,4 +1,5 @@
-const PLAIN_FORMS: Record<string, string> = {
+// Replacements for characters that NFD does not decompose.
+const CHARACTER_MAP: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
   œ: 'oe',
@@ -13,21 +14,30 @@ const PLAIN_FORMS: Record<string, string> = {
   '”': '"',
 };
 
-// Latin, Greek and Cyrillic accents and Arabic vowel marks, then the letters above. The marks of
-// Japanese and Indic scripts make another word, so they stay.
-const FOLDABLE = /[\u0300-\u036f\u064b-\u065fßæœøłđıς‘’“”]/g;
+const MAPPED_CHARACTERS = new RegExp(
+  `[${Object.keys(CHARACTER_MAP).join('')}]`,
+  'g',
+);
 
-/** Text without case or accents, for searching. */
-export const fold = (text: string) =>
+// Latin, Greek and Cyrillic diacritics and Arabic vowel marks. Japanese and Indic combining marks
+// are excluded because they distinguish words.
+const COMBINING_MARKS = /[\u0300-\u036f\u064b-\u065f]/g;
+
+/** Returns `text` in lower case without diacritics, for search and name matching. */
+export const foldText = (text: string) =>
   text
     .toLowerCase()
     .normalize('NFD')
-    .replace(FOLDABLE, found => PLAIN_FORMS[found] ?? '');
+    .replace(COMBINING_MARKS, '')
+    .replace(
+      MAPPED_CHARACTERS,
+      character => CHARACTER_MAP[character] ?? character,
+    );
 
 export const tidySpaces = (text: string) => text.trim().replace(/\s+/g, ' ');
 
 /** Equal for two names that differ only in case, accents or spacing. */
-export const nameKey = (name: string) => fold(tidySpaces(name));
+export const nameKey = (name: string) => foldText(tidySpaces(name));
 
 /** Counts an emoji as one character, where `length` counts two. */
 export const characterCount = (text: string) => Array.from(text).length;

@@ -64,6 +64,13 @@ test.each([
   expect((await earned(contents)).includes('series-completed')).toBe(isEarned);
 });
 
+test('all-kinds ignores a kind whose titles have no entries', async () => {
+  const titles = KIND_IDS.map(kind => aTitle({ kind }));
+  const entries = titles.slice(1).map(title => anEntry(title));
+
+  expect(await earned({ titles, entries })).not.toContain('all-kinds');
+});
+
 test('a goal of 0 earns nothing', async () => {
   expect(
     await earned(daysApart(2)(8), { dailyGoalMin: 0, yearlyGoalTitles: 0 }),

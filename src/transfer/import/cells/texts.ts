@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '../../../constants/limits';
-import { fitsLength, fold, nameKey, tidySpaces } from '../../../utils/text';
+import { fitsLength, foldText, nameKey, tidySpaces } from '../../../utils/text';
 import { checkNoteLength } from '../limits';
 import type { Tally } from '../reading';
 
@@ -20,7 +20,7 @@ export function readName(cell: string): { name: string; key: string } {
 
 /** Equal for a header or a fixed word however it was typed: "Sci-Fi", "sci_fi", " SCIFI.". */
 export const keyword = (text: string) =>
-  fold(text.normalize('NFKC')).replace(/[\s!-/:-@[-`]/g, '');
+  foldText(text.normalize('NFKC')).replace(/[\s!-/:-@[-`]/g, '');
 
 /** Makes a look-up from any spelling of a value to the value. */
 export function vocabulary<Value>(

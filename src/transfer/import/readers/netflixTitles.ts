@@ -1,5 +1,5 @@
 import { groupInto } from '../../../utils/collections';
-import { fold } from '../../../utils/text';
+import { foldText } from '../../../utils/text';
 import { tidyName } from '../cells/texts';
 import { inSlices, type Reading } from '../reading';
 import type { Form } from '../types';
@@ -19,7 +19,7 @@ const SINGLE_SEASON =
   'limited series|mini-?s?série|miniserial|minisarja|mini dizi|リミテッドシリーズ';
 
 const SEASON = new RegExp(
-  fold(`^(?:${numbered(SEASON_WORD)}|第\\d+シリーズ|${SINGLE_SEASON})$`),
+  foldText(`^(?:${numbered(SEASON_WORD)}|第\\d+シリーズ|${SINGLE_SEASON})$`),
 );
 const EPISODE = new RegExp(`^(?:${numbered(EPISODE_WORD)})$`);
 const EPISODE_MARKER = new RegExp(`\\((?:${numbered(EPISODE_WORD)})\\)$`);
@@ -39,11 +39,13 @@ interface Work {
 const seasonIndex = (parts: string[]) =>
   parts.findIndex(
     (part, index) =>
-      index > 0 && index < parts.length - 1 && SEASON.test(fold(part)),
+      index > 0 && index < parts.length - 1 && SEASON.test(foldText(part)),
   );
 
 const withoutMarker = (name: string) =>
-  EPISODE_MARKER.test(fold(name)) ? name.slice(0, name.lastIndexOf('(')) : name;
+  EPISODE_MARKER.test(foldText(name))
+    ? name.slice(0, name.lastIndexOf('('))
+    : name;
 
 export const namesASeason = (cell: string) =>
   cell.includes(':') && seasonIndex(splitName(tidyName(cell))) > 0;
@@ -61,7 +63,7 @@ export async function worksOf(
 
   await inSlices(Array.from(new Set(cells)), reading, cell => {
     const parts = splitName(tidyName(cell));
-    const last = fold(parts[parts.length - 1] ?? '');
+    const last = foldText(parts[parts.length - 1] ?? '');
     const isMarked = EPISODE_MARKER.test(last);
     marksEpisodes ||= isMarked;
     const season = seasonIndex(parts);
