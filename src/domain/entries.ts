@@ -7,7 +7,7 @@ import type {
   WatchEntry,
 } from '../types/library';
 import { dropRow, putRow } from '../utils/collections';
-import { findTitle, getEntry, getTitle, withTitle } from './library';
+import { findEntry, findTitle, getEntry, getTitle, withTitle } from './library';
 import { hasEpisodes, markLogged, stepEpisodes } from './progress';
 import { asOneOff, createTitle } from './titles';
 
@@ -163,6 +163,10 @@ export function undeleteEntry(
   { before, after }: Change,
   now: string,
 ): Library {
+  // A backup restored after the deletion can already contain `id`.
+  if (findEntry(library, id)) {
+    return library;
+  }
   const entry = getEntry(before, id);
   const original = getTitle(before, entry.titleId);
   const title = findTitle(library, entry.titleId);

@@ -119,3 +119,29 @@ test('a one-off is made by its first entry and goes with its last', async () => 
   await app.editEntry(app.library.entries[0].id, aDraft(film));
   expect(app.title(oneOff)).toBeUndefined();
 });
+
+describe('undoing deleteEntry', () => {
+  let app, libraryBeforeDelete, undoDelete;
+
+  beforeEach(async () => {
+    const series = aSeries();
+    app = await withTitles(series);
+    await app.addEntry(aDraft(series, { episodes: 3 }));
+    libraryBeforeDelete = app.library;
+    undoDelete = await app.deleteEntry(app.library.entries[0].id);
+  });
+
+  test('is a no-op after a backup has restored the entry', async () => {
+    await app.restore({ library: libraryBeforeDelete });
+    await undoDelete();
+
+    expect(app.library).toEqual(libraryBeforeDelete);
+  });
+
+  test('is idempotent', async () => {
+    await undoDelete();
+    await undoDelete();
+
+    expect(app.library).toEqual(libraryBeforeDelete);
+  });
+});

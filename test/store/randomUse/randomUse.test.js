@@ -84,6 +84,11 @@ function expectSound(library) {
   ).toEqual([]);
 }
 
+function expectUniqueIds(rows) {
+  const ids = rows.map(row => row.id);
+  expect(ids).toEqual([...new Set(ids)]);
+}
+
 // The model is the same app on storage that never fails, given one at a time only the moves that
 // the phone reported as saved. Any trace of a failed move, or any lost one, makes the two differ.
 async function play(steps) {
@@ -141,6 +146,8 @@ async function play(steps) {
     );
     expect(phone.app.library).toEqual(model.app.library);
     expectSound(phone.app.library);
+    expectUniqueIds(phone.app.library.titles);
+    expectUniqueIds(phone.app.library.entries);
 
     backup = backsUp ? await takeBackup() : backup;
     if (restarts) {
