@@ -5,7 +5,7 @@ import { TODAY } from '../../test/support/builders';
 
 const GAP = 16;
 
-test.use({ deviceScaleFactor: 1.25 });
+test.use({ deviceScaleFactor: 1.5 });
 
 async function saveStrip(context, pictures, path) {
   const page = await context.newPage();
