@@ -1,13 +1,6 @@
 import { BADGE_IDS, type BadgeId } from '../constants/badges';
 import { KIND_IDS } from '../constants/kinds';
-import type {
-  Day,
-  Library,
-  RuleContext,
-  Title,
-  WatchEntry,
-} from '../types/library';
-import { groupInto } from '../utils/collections';
+import type { Day, Library, RuleContext } from '../types/library';
 import { daysAtDailyGoal, titlesThisYear } from './goals';
 import { hasEpisodes } from './progress';
 
@@ -19,22 +12,10 @@ interface Progress {
 
 export type BadgeStanding = { id: BadgeId } & ({ earnedAt: string } | Progress);
 
-/** Returns whether any of `entries` references one of `titles`. */
-function hasLoggedTitle(
-  titles: readonly Title[],
-  entries: readonly WatchEntry[],
-): boolean {
-  const titleIds = new Set(titles.map(title => title.id));
-  return (
-    titleIds.size > 0 && entries.some(entry => titleIds.has(entry.titleId))
-  );
-}
-
 function countLoggedKinds({ titles, entries }: Library): number {
-  const titlesByKind = groupInto(titles, title => title.kind);
-  return [...titlesByKind.values()].filter(titlesOfKind =>
-    hasLoggedTitle(titlesOfKind, entries),
-  ).length;
+  const loggedTitleIds = new Set(entries.map(entry => entry.titleId));
+  const loggedTitles = titles.filter(title => loggedTitleIds.has(title.id));
+  return new Set(loggedTitles.map(title => title.kind)).size;
 }
 
 function genresLogged(library: Library): number {
@@ -49,7 +30,10 @@ function hasCompletedSeries({ titles, entries }: Library): boolean {
     title =>
       hasEpisodes(title.kind) && title.status === 'watched' && !title.isOneOff,
   );
-  return hasLoggedTitle(completedSeries, entries);
+  const seriesIds = new Set(completedSeries.map(title => title.id));
+  return (
+    seriesIds.size > 0 && entries.some(entry => seriesIds.has(entry.titleId))
+  );
 }
 
 const PROGRESS: Record<BadgeId, (library: Library, today: Day) => Progress> = {
