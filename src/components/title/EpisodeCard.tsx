@@ -1,3 +1,4 @@
+import { hasEpisodesLeft } from '../../domain/progress';
 import { useActions } from '../../store/AppProvider';
 import { attempt } from '../../store/feedback';
 import type { Title } from '../../types/library';
@@ -42,7 +43,7 @@ export function EpisodeCard({ title, unlogged, onStepped, onLog }: Props) {
           by={1}
           onStep={step}
           isMain
-          disabled={episodesWatched === episodesTotal}
+          disabled={!hasEpisodesLeft(title)}
         />
       </Row>
       <EpisodeBar title={title} />
