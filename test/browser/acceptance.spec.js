@@ -31,7 +31,7 @@ test('check 2: add starter titles', async ({ app }) => {
     Anime: 4,
     Short: 3,
   })) {
-    await app.checkbox(kind).click();
+    await app.toggleCheckbox(kind);
     await expect(app.image(kind)).toHaveCount(count);
     await expect(app.queueRows()).toHaveCount(count);
   }

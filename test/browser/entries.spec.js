@@ -221,11 +221,11 @@ test('the log is grouped by month, searched and filtered', async ({ app }) => {
   await expect(app.entryRows()).toHaveText([/^31Thu/]);
   await app.field('Search').fill('salt');
   await app.tap('Filter');
-  await app.checkbox('Thrilled').click();
+  await app.toggleCheckbox('Thrilled');
   await app.tap('Done');
   await expect(app.entryRows()).toHaveText([/^5Tue/]);
   await app.tap('Filter');
-  await app.checkbox('2 stars').click();
+  await app.toggleCheckbox('2 stars');
   await app.tap('Done');
   await app.tap('Clear');
   await expect(app.entryRows()).toHaveCount(3);

@@ -57,7 +57,7 @@ test('Undo goes after five seconds, and a search leads to the dropped title', as
   await expect(app.text('No titles match')).toBeVisible();
   await app.tap('Show 1 dropped match');
   await expect(app.queueRows()).toHaveText([/AmélieDropped/]);
-  await app.checkbox('Series').click();
+  await app.toggleCheckbox('Series');
   await app.tap('Clear');
   await expect(app.queueRows()).toHaveText([/The Salt Road/]);
 });
@@ -151,7 +151,7 @@ test('the pick for tonight fits, gives its reason and does not repeat', async ({
 
   await app.tap('Back');
   await app.tap('Pick for tonight');
-  await app.checkbox('Series').click();
+  await app.toggleCheckbox('Series');
   await app.tap('Pick');
   await expect(
     app.text('An episode runs 45 min, leaving 1 h 15 min to spare.'),

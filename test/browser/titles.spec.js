@@ -33,7 +33,7 @@ test('a series is added with all its facts, and is there after a reload', async 
     await app.field(label).fill(text);
   }
   await expect(app.button('Film Club')).toBeVisible();
-  await app.checkbox('Comedy').click();
+  await app.toggleCheckbox('Comedy');
   await app.save();
   await app.page.reload();
   await app.tab('Queue');

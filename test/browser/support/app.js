@@ -27,6 +27,15 @@ function exchangeStored(texts) {
   });
 }
 
+const ANIMATING_SHEET_SELECTOR =
+  '[role="dialog"][style*="translateY"]:not([style*="translateY(0px)"])';
+
+// Playwright's stability check can pass while a sheet is animating, and the click can then miss.
+async function clickAfterSheetAnimation(locator) {
+  await expect(locator.page().locator(ANIMATING_SHEET_SELECTOR)).toHaveCount(0);
+  await locator.click();
+}
+
 /** Creates a page object for `page` whose locators use ARIA roles and accessible names. */
 function createAppDriver(page) {
   const byRole = role => name => page.getByRole(role, { name, exact: true });
@@ -59,10 +68,13 @@ function createAppDriver(page) {
         .evaluateAll(all => all.map(rect => rect.getAttribute('fill'))),
     sheet: () => page.getByRole('dialog').last(),
     alert: text => page.getByRole('alert').filter({ hasText: text }),
-    tap: name => app.button(name).click(),
-    choose: name => app.radio(name).click(),
+    tap: name => clickAfterSheetAnimation(app.button(name)),
+    choose: name => clickAfterSheetAnimation(app.radio(name)),
+    toggleCheckbox: name => clickAfterSheetAnimation(app.checkbox(name)),
     answer: name =>
-      app.sheet().getByRole('button', { name, exact: true }).click(),
+      clickAfterSheetAnimation(
+        app.sheet().getByRole('button', { name, exact: true }),
+      ),
     tab: name => page.getByRole('tab', { name }).click(),
     stored: (texts = {}) => page.evaluate(exchangeStored, texts),
     storedLibrary: async () => readSnapshot(await app.stored()).library,
